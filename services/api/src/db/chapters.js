@@ -1,0 +1,3 @@
+export function listChapters(db, userId) {
+  return db('chapters').where({ userId }).orderBy('number');
+}

@@ -1,0 +1,32 @@
+/** Returns the row for `emailHash` under a row lock, inserting an empty one if necessary. */
+export async function lockEmailCode(trx, emailHash) {
+  const [row] = await trx('emailCodes')
+    .insert({ emailHash })
+    .onConflict('emailHash')
+    .merge()
+    .returning('*');
+  return row;
+}
+
+export async function updateEmailCode(db, criteria, fields) {
+  await db('emailCodes').where(criteria).update(fields);
+}
+
+/**
+ * Counts one attempt at the unexpired code for `emailHash` and returns its row, if there is one.
+ * The single UPDATE gives each concurrent attempt its own `attemptCount`.
+ */
+export async function recordCodeAttempt(db, { emailHash, now }) {
+  const [row] = await db('emailCodes')
+    .where({ emailHash })
+    .whereNotNull('codeHash')
+    .where('expiresAt', '>', now)
+    .increment('attemptCount')
+    .returning('*');
+  return row;
+}
+
+/** Returns whether a row matched. */
+export async function deleteEmailCode(db, { emailHash, codeHash }) {
+  return (await db('emailCodes').where({ emailHash, codeHash }).delete()) > 0;
+}

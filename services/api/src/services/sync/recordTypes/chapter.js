@@ -1,0 +1,3 @@
+import { chapterSchema } from '../../../schemas/chapter.js';
+
+export default { type: 'chapter', table: 'chapters', keyFields: ['id'], dataSchema: chapterSchema };
