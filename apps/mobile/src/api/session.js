@@ -1,0 +1,3 @@
+export function revokeSession(api) {
+  return api.delete('/auth/session');
+}

@@ -1,0 +1,19 @@
+import { createStore } from 'zustand';
+
+const STORAGE_KEY = 'preferences';
+
+/** Settings of the phone rather than of a user. `appearance` is 'system', 'light' or 'dark'. */
+export function createPreferencesStore({ storage }) {
+  return createStore((set) => ({
+    appearance: 'system',
+
+    async loadPreferences() {
+      set({ ...JSON.parse(await storage.getItem(STORAGE_KEY)) });
+    },
+
+    async setAppearance(appearance) {
+      set({ appearance });
+      await storage.setItem(STORAGE_KEY, JSON.stringify({ appearance }));
+    },
+  }));
+}
