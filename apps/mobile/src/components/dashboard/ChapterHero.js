@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useAccountState } from '../../hooks/useAccount';
+import { useToday } from '../../hooks/useToday';
+import { selectActiveChapter } from '../../store/selectors';
+import { spacing } from '../../styles/layout';
+import { ChapterGrid } from '../chapters/ChapterGrid';
+import { formatChapterDay } from '../chapters/formatChapterDay';
+import { Card } from '../common/Card';
+import { Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { LevelProgress } from './LevelProgress';
+
+export function ChapterHero() {
+  const navigation = useNavigation();
+  const chapter = useAccountState(selectActiveChapter);
+  const dayText = formatChapterDay(chapter, useToday());
+
+  return (
+    <Card variant="hero">
+      <Touchable
+        label={`Chapter ${chapter.number}, ${dayText}: ${chapter.intention}`}
+        onPress={() => navigation.navigate('Chapters')}
+        style={styles.chapter}
+      >
+        <Row justify="space-between" isWrapping>
+          <Text variant="overline" color="accent">
+            Chapter {chapter.number}
+          </Text>
+          <Text variant="smallStrong" color="onHero">
+            {dayText}
+          </Text>
+        </Row>
+        <Text variant="heading" color="onHero" numberOfLines={3}>
+          {chapter.intention}
+        </Text>
+        <ChapterGrid chapter={chapter} />
+      </Touchable>
+      <LevelProgress />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chapter: { gap: spacing.md },
+});

@@ -1,0 +1,3 @@
+export const SIGNED_OUT_SCREENS = [];
+
+export const ONBOARDING_SCREENS = [];
