@@ -1,0 +1,14 @@
+const { expo } = require('../app.json');
+
+const { name, slug, version, orientation, userInterfaceStyle, experiments } = expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  orientation,
+  userInterfaceStyle,
+  experiments,
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single' },
+};

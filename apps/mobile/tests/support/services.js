@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { createHttpAdapter } from './httpAdapter';
+import { createMemoryStorage } from './memoryStorage';
+
+function mockResolving(value) {
+  return jest.fn().mockResolvedValue(value);
+}
+
+/** Change its value with `fireEvent(screen.getByLabelText(label), 'change', date)`. */
+function DateTimePicker({ label, onChange }) {
+  return <View accessible aria-label={label} onChange={onChange} />;
+}
+
+export function createTestServices({ routes, isOnline }) {
+  return {
+    apiUrl: 'https://api.example.com',
+    supportEmail: 'support@example.com',
+    httpAdapter: createHttpAdapter(routes),
+    storage: createMemoryStorage(),
+    secureStorage: createMemoryStorage(),
+    appleAuth: { isAvailable: mockResolving(true), signIn: mockResolving(null) },
+    biometrics: { isAvailable: mockResolving(true), authenticate: mockResolving(true) },
+    connectivity: { subscribe: (listener) => listener(isOnline) },
+    DateTimePicker,
+    dialogs: { confirm: mockResolving(true) },
+    haptics: { playSelection: jest.fn(), playImpact: jest.fn(), playSuccess: jest.fn() },
+    imageCache: { clear: mockResolving() },
+    keepAwake: { activate: mockResolving(), deactivate: mockResolving() },
+    links: {
+      openWebPage: mockResolving(),
+      openExternalUrl: mockResolving(),
+      openSystemSettings: mockResolving(),
+    },
+    location: { requestPosition: mockResolving({ status: 'denied' }) },
+    notifications: {
+      getPermission: mockResolving('granted'),
+      requestPermission: mockResolving('granted'),
+      replaceScheduled: mockResolving(),
+      cancelAll: mockResolving(),
+      subscribeToTaps: jest.fn(),
+    },
+    photoPicker: { pickPhoto: mockResolving(null) },
+    screenPrivacy: { enable: mockResolving(), disable: mockResolving() },
+    sharing: { shareJson: mockResolving(), sharePdf: mockResolving() },
+    snackbar: { show: jest.fn() },
+  };
+}
