@@ -1,6 +1,7 @@
 // Each file in recordTypes/ default-exports the definition of one synced record type:
 // - type, table (snake_case), keyFields
-// - dataSchema: validates incoming `data`; its properties are the columns sent to the app
+// - dataSchema: validates incoming `data`
+// - dataFields: optional; the columns sent to the app, by default the properties of dataSchema
 // - save(trx, change), remove(trx, change): absent when the app may not perform that operation.
 //   They reject a change by throwing an ApiError, and must do so before their first write.
 // - onSuperseded(trx, change): optional; called for a change that lost by last-write-wins
@@ -16,8 +17,8 @@ import { compileJsonValidator } from '../../schemas/validators.js';
 function compileRecordType(definition) {
   return {
     pageCost: 1,
-    ...definition,
     dataFields: Object.keys(definition.dataSchema.properties),
+    ...definition,
     // A UUID is never reused, whereas a natural key such as a date can be written again.
     isDeletionFinal: definition.keyFields.includes('id'),
     validateData: compileJsonValidator(definition.dataSchema),
