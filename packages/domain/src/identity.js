@@ -1,4 +1,14 @@
+import { isBlank } from './text.js';
+
 export const IKIGAI_FIELDS = ['love', 'goodAt', 'paidFor', 'worldNeeds', 'centre'];
+
+/** The sections as the user sees them, in the order of the guided path. */
+export const GUIDE_SECTIONS = ['roles', 'why', 'ikigai', 'patterns'];
+
+/** Returns the `section` of the record that stores the Ikigai `field`. */
+export function getIkigaiSection(field) {
+  return `ikigai.${field}`;
+}
 
 /**
  * Combines `{ section, value }` records into one identity. `why` and the Ikigai fields are strings.
@@ -14,7 +24,7 @@ export function buildIdentity(sections) {
     roles: values.roles ?? [],
     why: values.why ?? '',
     ikigai: Object.fromEntries(
-      IKIGAI_FIELDS.map((field) => [field, values[`ikigai.${field}`] ?? '']),
+      IKIGAI_FIELDS.map((field) => [field, values[getIkigaiSection(field)] ?? '']),
     ),
     breaking: values.breaking ?? [],
     building: values.building ?? [],
@@ -28,5 +38,25 @@ export function buildIdentityProfile(identity) {
     roles: identity.roles.map(({ name }) => name),
     breaking: identity.breaking.map(({ text }) => text),
     building: identity.building.map(({ text }) => text),
+  };
+}
+
+/**
+ * `nextSection` is the first incomplete entry of GUIDE_SECTIONS, or null. The Ikigai is complete
+ * once its centre is written, because each of its four questions can be skipped.
+ */
+export function getIdentityProgress(identity) {
+  const isComplete = {
+    roles: identity.roles.length > 0,
+    why: !isBlank(identity.why),
+    ikigai: !isBlank(identity.ikigai.centre),
+    patterns: identity.breaking.length + identity.building.length > 0,
+  };
+  const completedSections = GUIDE_SECTIONS.filter((section) => isComplete[section]);
+  return {
+    completedSections,
+    completedCount: completedSections.length,
+    sectionCount: GUIDE_SECTIONS.length,
+    nextSection: GUIDE_SECTIONS.find((section) => !isComplete[section]) ?? null,
   };
 }

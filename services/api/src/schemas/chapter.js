@@ -11,6 +11,7 @@ import {
   stringSchema,
   uuidSchema,
 } from './common.js';
+import { identitySchema } from './identity.js';
 
 export const intentionSchema = buildTextSchema(TEXT_LIMITS.intention);
 
@@ -31,4 +32,5 @@ export const chapterSchema = buildObjectSchema({
   rating: allowNull(ratingSchema),
   closedDate: allowNull(dateSchema),
   closedAt: allowNull(dateTimeSchema),
+  identitySnapshot: allowNull(identitySchema),
 });

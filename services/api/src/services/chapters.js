@@ -6,6 +6,7 @@ import { normalizeLine } from '@daystone/domain/text';
 import { listChapters } from '../db/chapters.js';
 import { findSyncedRow, updateSyncedRow, upsertSyncedRow } from '../db/syncedRows.js';
 import { ConflictError, NotFoundError } from '../errors.js';
+import { loadIdentity } from './identity.js';
 import { runUserTransaction, serializeUser, setUserFields } from './users.js';
 
 const table = 'chapters';
@@ -57,6 +58,7 @@ async function closeActiveChapter(trx, { user, chapter, closing, now }) {
     closedDate,
     closedAt: now,
     grantedFreeYear,
+    identitySnapshot: await loadIdentity(trx, user.id),
   };
   const closedChapter = await updateChapter(trx, { user, chapter, fields });
   await startChapter(trx, {

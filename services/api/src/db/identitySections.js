@@ -1,0 +1,3 @@
+export function listIdentitySections(db, userId) {
+  return db('identity_sections').where({ userId }).select('section', 'value');
+}
