@@ -1,5 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import { deleteExpiredCredentials } from './db/credentials.js';
+import { removeAbandonedImages } from './services/media.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
@@ -30,12 +31,17 @@ export function exitWithStartupError(error) {
   process.exit(1);
 }
 
+async function runCleanup({ db, config }) {
+  await deleteExpiredCredentials(db);
+  await removeAbandonedImages(db, config.MEDIA_DIRECTORY);
+}
+
 /** Listens until SIGINT or SIGTERM, then finishes open requests and closes the database pool. */
 export async function startServer(app) {
   const { config, db, log } = app;
-  await deleteExpiredCredentials(db);
+  await runCleanup(app);
   const cleanupTimer = setInterval(() => {
-    deleteExpiredCredentials(db).catch((err) => log.error({ err }, 'Credential cleanup failed'));
+    runCleanup(app).catch((err) => log.error({ err }, 'Cleanup failed'));
   }, CLEANUP_INTERVAL_MS);
 
   await app.listen({ host: config.HOST, port: config.PORT });
