@@ -27,6 +27,7 @@ export const browserServices = {
   httpAdapter: 'xhr',
   storage,
   secureStorage: storage,
+  appearance: { setNativeScheme: doNothing },
   biometrics,
   connectivity,
   DateTimePicker,

@@ -9,4 +9,5 @@ function downloadFile(fileName, content, type) {
 export const sharing = {
   shareJson: async ({ fileName, json }) => downloadFile(fileName, json, 'application/json'),
   sharePdf: async ({ fileName, html }) => downloadFile(`${fileName}.html`, html, 'text/html'),
+  clearFiles: async () => {},
 };

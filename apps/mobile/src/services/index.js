@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { appearance } from './appearance';
 import { biometrics } from './biometrics';
 import { connectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
@@ -22,6 +23,7 @@ export const deviceServices = {
   // Expo's fetch rejects the `{ uri }` file parts of an upload.
   httpAdapter: 'xhr',
   storage: AsyncStorage,
+  appearance,
   biometrics,
   connectivity,
   DateTimePicker,

@@ -23,6 +23,7 @@ const sharedColors = {
   ],
   // Each of these carries white text at a contrast of 4.5 or more.
   avatars: ['#B04A3A', '#2F776F', '#4766AB', '#7A5A3C'],
+  covers: ['#4E2E15', '#4F6329', '#5E4480', '#993F32', '#3B548D', '#2B6F68'],
   landscape: {
     skyTop: '#FAC98B',
     skyBottom: '#F5A065',

@@ -16,6 +16,7 @@ export function createTestServices({ routes, isOnline }) {
     apiUrl: 'https://api.example.com',
     supportEmail: 'support@example.com',
     httpAdapter: createHttpAdapter(routes),
+    appearance: { setNativeScheme: jest.fn() },
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     appleAuth: { isAvailable: mockResolving(true), signIn: mockResolving(null) },
@@ -41,7 +42,7 @@ export function createTestServices({ routes, isOnline }) {
     },
     photoPicker: { pickPhoto: mockResolving(null) },
     screenPrivacy: { enable: mockResolving(), disable: mockResolving() },
-    sharing: { shareJson: mockResolving(), sharePdf: mockResolving() },
+    sharing: { shareJson: mockResolving(), sharePdf: mockResolving(), clearFiles: mockResolving() },
     snackbar: { show: jest.fn() },
   };
 }

@@ -22,6 +22,7 @@ export function TextField({
   isLabelHidden = false,
   value,
   limit,
+  isCounterAlwaysVisible = false,
   error,
   hint,
   icon,
@@ -39,7 +40,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(value);
   const isTooLong = Boolean(limit) && length > limit.max;
-  const isCounterVisible = Boolean(limit) && length >= limit.max * COUNTER_THRESHOLD;
+  const isCounterVisible =
+    Boolean(limit) && (isCounterAlwaysVisible || length >= limit.max * COUNTER_THRESHOLD);
   const errorMessage = isTooLong ? getTextError(value, limit) : error;
 
   function handleFocus(event) {
