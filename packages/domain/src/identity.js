@@ -1,6 +1,11 @@
+import { TEXT_LIMITS } from './limits.js';
 import { isBlank } from './text.js';
 
-export const IKIGAI_FIELDS = ['love', 'goodAt', 'paidFor', 'worldNeeds', 'centre'];
+export const IKIGAI_CIRCLE_FIELDS = ['love', 'goodAt', 'paidFor', 'worldNeeds'];
+export const IKIGAI_FIELDS = [...IKIGAI_CIRCLE_FIELDS, 'centre'];
+
+/** The limit of one answer to "why does that matter?". */
+export const WHY_ANSWER_LIMIT = { min: 1, max: 300 };
 
 /** The sections as the user sees them, in the order of the guided path. */
 export const GUIDE_SECTIONS = ['roles', 'why', 'ikigai', 'patterns'];
@@ -8,6 +13,11 @@ export const GUIDE_SECTIONS = ['roles', 'why', 'ikigai', 'patterns'];
 /** Returns the `section` of the record that stores the Ikigai `field`. */
 export function getIkigaiSection(field) {
   return `ikigai.${field}`;
+}
+
+/** `section` is 'why' or an Ikigai section. */
+export function getSectionTextLimit(section) {
+  return section === 'why' ? TEXT_LIMITS.why : TEXT_LIMITS.ikigaiField;
 }
 
 /**
@@ -59,4 +69,14 @@ export function getIdentityProgress(identity) {
     sectionCount: GUIDE_SECTIONS.length,
     nextSection: GUIDE_SECTIONS.find((section) => !isComplete[section]) ?? null,
   };
+}
+
+/** Returns the index of the first blank entry of `answers`, or their count when none is blank. */
+export function findResumeIndex(answers) {
+  const blankIndex = answers.findIndex(isBlank);
+  return blankIndex === -1 ? answers.length : blankIndex;
+}
+
+export function listEmptyIkigaiFields(ikigai) {
+  return IKIGAI_FIELDS.filter((field) => isBlank(ikigai[field]));
 }

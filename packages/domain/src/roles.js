@@ -1,4 +1,7 @@
 import { summarizeRange } from './completion.js';
+import { addDays, DAYS_PER_WEEK, getWeekEnd, getWeekStart } from './dates.js';
+
+const TREND_WEEK_COUNT = 6;
 
 export function listRoleHabits(habits, roleId) {
   return habits.filter((habit) => habit.roleId === roleId);
@@ -13,5 +16,15 @@ export function summarizeRoles({ roles, habits, checksByHabit, startDate, endDat
     const roleHabits = listRoleHabits(habits, role.id);
     const totals = summarizeRange({ habits: roleHabits, checksByHabit, startDate, endDate, today });
     return { role, habits: roleHabits, ...totals };
+  });
+}
+
+/** Returns `startDate` and the summarizeRange totals of each recent ISO week, oldest first. */
+export function summarizeRecentWeeks({ habits, checksByHabit, today }) {
+  return Array.from({ length: TREND_WEEK_COUNT }, (_, index) => {
+    const ageInWeeks = TREND_WEEK_COUNT - 1 - index;
+    const startDate = addDays(getWeekStart(today), -ageInWeeks * DAYS_PER_WEEK);
+    const endDate = getWeekEnd(startDate);
+    return { startDate, ...summarizeRange({ habits, checksByHabit, startDate, endDate, today }) };
   });
 }
