@@ -7,29 +7,35 @@ import { useSubmit } from './useSubmit';
 
 const FINAL_SYNC_TIMEOUT_MS = 8000;
 
-/** Signs out after trying to sync, and asks first when pending mutations would be lost. */
+function buildConfirmation(pendingCount) {
+  if (pendingCount === 0) {
+    return {
+      title: 'Sign out?',
+      message: 'What you’ve saved stays in your account. Drafts on this phone are removed.',
+      confirmLabel: 'Sign out',
+    };
+  }
+  return {
+    title: `${formatCount(pendingCount, 'change')} not synced yet`,
+    message: 'Signing out now loses what hasn’t synced. Get online first to keep it.',
+    confirmLabel: 'Sign out anyway',
+    cancelLabel: 'Stay signed in',
+    isDestructive: true,
+  };
+}
+
+/** Tries to sync, then signs out after a confirmation that warns of any pending mutations. */
 export function useSignOut() {
   const account = useAccount();
   const { dialogs } = useServices();
   const signOut = useSession((session) => session.signOut);
 
-  async function confirmSignOut() {
-    if (account.store.getState().pendingCount === 0) return true;
-    await Promise.allSettled([withTimeout(account.synchronize, FINAL_SYNC_TIMEOUT_MS)]);
-
-    const { pendingCount } = account.store.getState();
-    if (pendingCount === 0) return true;
-    return dialogs.confirm({
-      title: `${formatCount(pendingCount, 'change')} not synced yet`,
-      message: 'Signing out now loses what hasn’t synced. Get online first to keep it.',
-      confirmLabel: 'Sign out anyway',
-      cancelLabel: 'Stay signed in',
-      isDestructive: true,
-    });
-  }
-
   const { submit, isSubmitting } = useSubmit(async () => {
-    if (await confirmSignOut()) await signOut();
+    if (account.store.getState().pendingCount > 0) {
+      await Promise.allSettled([withTimeout(account.synchronize, FINAL_SYNC_TIMEOUT_MS)]);
+    }
+    const confirmation = buildConfirmation(account.store.getState().pendingCount);
+    if (await dialogs.confirm(confirmation)) await signOut();
   });
   return { signOut: submit, isSigningOut: isSubmitting };
 }

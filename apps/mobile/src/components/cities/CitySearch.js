@@ -43,15 +43,21 @@ function CityResults({ query, onSelect }) {
 
 /**
  * Searches the bundled city table and calls `onSelect({ name, region, country, lat, lng })`. It does
- * not scroll by itself. Other props go to the search field.
+ * not scroll by itself. `onSearchingChange` receives whether the field holds text. Other props go
+ * to the field.
  */
-export function CitySearch({ label, onSelect, ...fieldProps }) {
+export function CitySearch({ label, onSelect, onSearchingChange, ...fieldProps }) {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
 
+  function changeQuery(nextQuery) {
+    setQuery(nextQuery);
+    onSearchingChange?.(!isBlank(nextQuery));
+  }
+
   function selectCity(city) {
     Keyboard.dismiss();
-    setQuery('');
+    changeQuery('');
     onSelect(city);
   }
 
@@ -60,7 +66,7 @@ export function CitySearch({ label, onSelect, ...fieldProps }) {
       <SearchField
         label={label}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={changeQuery}
         autoCapitalize="words"
         textContentType="addressCity"
         {...fieldProps}

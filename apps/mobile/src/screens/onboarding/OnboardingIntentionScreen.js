@@ -1,0 +1,62 @@
+import { calculateChapterEndDate, CHAPTER_LENGTH_DAYS } from '@daystone/domain/chapters';
+import { TEXT_LIMITS } from '@daystone/domain/limits';
+import { StyleSheet } from 'react-native';
+import { StepHeading } from '../../components/auth/StepHeading';
+import { Button } from '../../components/common/Button';
+import { Column } from '../../components/common/Stack';
+import { TextField } from '../../components/common/TextField';
+import { IntentionSuggestions } from '../../components/onboarding/IntentionSuggestions';
+import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
+import { useOnboardingDraft } from '../../hooks/useOnboardingDraft';
+import { useTextValidation } from '../../hooks/useTextValidation';
+import { useToday } from '../../hooks/useToday';
+import { formatDateRange } from '../../utils/formatDates';
+
+export function OnboardingIntentionScreen({ navigation }) {
+  const today = useToday();
+  const [draft, updateDraft] = useOnboardingDraft();
+  const { errorMessage, validateText } = useTextValidation(
+    draft.intention,
+    TEXT_LIMITS.intention,
+    'Write a few words, or pick a starting point.',
+  );
+
+  function openNextStep() {
+    if (validateText()) navigation.navigate('OnboardingHabits');
+  }
+
+  return (
+    <OnboardingStep stepNumber={3} footer={<Button label="Continue" onPress={openNextStep} />}>
+      <StepHeading
+        overline={`Chapter 1 · ${formatDateRange(today, calculateChapterEndDate(today))}`}
+        title={`What are the next ${CHAPTER_LENGTH_DAYS} days for?`}
+      >
+        One sentence. You’ll see it every morning.
+      </StepHeading>
+      <Column gap="lg">
+        <TextField
+          label="Intention"
+          isLabelHidden
+          isProse
+          placeholder="In my own words…"
+          value={draft.intention}
+          limit={TEXT_LIMITS.intention}
+          error={errorMessage}
+          onChangeText={(intention) => updateDraft({ intention })}
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          isCounterAlwaysVisible
+          inputStyle={styles.input}
+        />
+        <IntentionSuggestions
+          intention={draft.intention}
+          onSelect={(intention) => updateDraft({ intention })}
+        />
+      </Column>
+    </OnboardingStep>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 108, fontSize: 22, lineHeight: 30 },
+});
