@@ -1,6 +1,7 @@
 import { calculateLevel } from '@daystone/domain/xp';
+import { insertBlock } from '../db/blocks.js';
 import { findMember } from '../db/members.js';
-import { NotFoundError } from '../errors.js';
+import { BadRequestError, NotFoundError } from '../errors.js';
 
 export async function getMember(db, { userId, viewerId }) {
   const member = await findMember(db, { userId, viewerId });
@@ -10,4 +11,12 @@ export async function getMember(db, { userId, viewerId }) {
     level: calculateLevel(member.xpTotal),
     chapter: { number: member.chapterNumber, startDate: member.chapterStartDate },
   };
+}
+
+export async function blockMember(db, { blockerId, blockedId }) {
+  const member = await getMember(db, { userId: blockedId, viewerId: blockerId });
+  if (member.id === blockerId) {
+    throw new BadRequestError('SELF_BLOCK', `userId ${blockedId} is the signed-in user`);
+  }
+  await insertBlock(db, { blockerId, blockedId });
 }
