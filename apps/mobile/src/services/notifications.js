@@ -56,14 +56,20 @@ async function replaceGroup(group, items) {
   await Promise.all(newRequests.map((request) => Notifications.scheduleNotificationAsync(request)));
 }
 
+/** Android 13 reports `status` as 'denied' before its first prompt, so `canAskAgain` decides. */
+function convertPermission({ granted, canAskAgain }) {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
 export const notifications = {
-  /** Resolves to 'granted', 'denied' or 'undetermined'. */
-  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+  /** Resolves to 'granted', 'undetermined' (a prompt can show) or 'denied' (only Settings helps). */
+  getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
 
   /** Resolves like getPermission. Android 13 shows its prompt only once a channel exists. */
   async requestPermission() {
     await createAndroidChannel();
-    return (await Notifications.requestPermissionsAsync()).status;
+    return convertPermission(await Notifications.requestPermissionsAsync());
   },
 
   /**
