@@ -1,6 +1,7 @@
 import { MAX_FOCUS_AREAS, TEXT_LIMITS } from '@daystone/domain/limits';
 import { normalizeLine } from '@daystone/domain/text';
-import { upsertSyncedRow } from '../../../db/syncedRows.js';
+import { countSyncedRows, updateSyncedRow, upsertSyncedRow } from '../../../db/syncedRows.js';
+import { ConflictError } from '../../../errors.js';
 import {
   booleanSchema,
   buildObjectSchema,
@@ -8,6 +9,8 @@ import {
   uuidSchema,
 } from '../../../schemas/common.js';
 import { assertActiveLimit } from '../assertions.js';
+
+const REFERRING_TABLES = ['habits', 'deep_work_sessions'];
 
 const dataSchema = buildObjectSchema(
   {
@@ -24,10 +27,24 @@ async function saveFocusArea(trx, change) {
   await upsertSyncedRow(trx, { ...change, fields: { name: normalizeLine(name), color, archived } });
 }
 
+async function removeFocusArea(trx, change) {
+  const { user, key } = change;
+  const criteria = { focusAreaId: key.id };
+  for (const table of REFERRING_TABLES) {
+    const rowCount = await countSyncedRows(trx, { table, userId: user.id, criteria });
+    if (rowCount > 0) {
+      const message = `Focus area ${key.id} has ${rowCount} rows in ${table}`;
+      throw new ConflictError('FOCUS_AREA_IN_USE', message);
+    }
+  }
+  await updateSyncedRow(trx, { ...change, fields: { deleted: true } });
+}
+
 export default {
   type: 'focusArea',
   table: 'focus_areas',
   keyFields: ['id'],
   dataSchema,
   save: saveFocusArea,
+  remove: removeFocusArea,
 };
