@@ -1,0 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+import { radii } from '../../styles/layout';
+
+export function AreaDot({ color }) {
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: radii.pill },
+});
