@@ -1,19 +1,33 @@
+import { ListCard } from '../../components/common/ListCard';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { Screen } from '../../components/common/Screen';
-import { TabHeader } from '../../components/common/TabHeader';
+import { SectionHeader } from '../../components/common/SectionHeader';
+import { Row } from '../../components/common/Stack';
 import { ChapterHero } from '../../components/dashboard/ChapterHero';
+import { DashboardHeader } from '../../components/dashboard/DashboardHeader';
+import { ExploreRow } from '../../components/dashboard/ExploreRow';
+import { SuggestionCard } from '../../components/dashboard/SuggestionCard';
 import { TodayHabits } from '../../components/dashboard/TodayHabits';
+import { WeekRow } from '../../components/dashboard/WeekRow';
+import { WhyCard } from '../../components/dashboard/WhyCard';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
-import { useToday } from '../../hooks/useToday';
-import { formatDate } from '../../utils/formatDates';
 
 export function DashboardScreen() {
   return (
     <Screen onRefresh={useSyncRefresh()}>
-      <TabHeader subtitle={formatDate(useToday(), 'full')} title="Dashboard" />
+      <DashboardHeader />
       <OfflineBanner />
       <ChapterHero />
       <TodayHabits />
+      <SuggestionCard />
+      <Row gap="md" align="stretch"></Row>
+      <WhyCard />
+      <SectionHeader title="This week" />
+      <ListCard>
+        <WeekRow />
+      </ListCard>
+      <SectionHeader title="Explore" />
+      <ExploreRow />
     </Screen>
   );
 }
