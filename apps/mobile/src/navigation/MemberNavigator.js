@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { CelebrationProvider } from '../components/app/CelebrationProvider';
 import { useServices } from '../hooks/useServices';
+import { useSession } from '../hooks/useSession';
 import { FEATURES } from './features';
 import { navigationRef } from './navigationRef';
 import { StackContainer } from './StackContainer';
@@ -14,14 +15,16 @@ const ROOT_COMPONENTS = FEATURES.flatMap(({ rootComponents = [] }) => rootCompon
 
 export function MemberNavigator() {
   const { notifications } = useServices();
+  const isLocked = useSession((session) => session.isLocked);
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (!isReady) return undefined;
+    // On iOS a modal screen would open above the app lock, so a tap waits for the unlock.
+    if (!isReady || isLocked) return undefined;
     return notifications.subscribeToTaps(({ screen, params }) =>
       navigationRef.navigate(screen, params),
     );
-  }, [isReady, notifications]);
+  }, [isReady, isLocked, notifications]);
 
   return (
     <CelebrationProvider>

@@ -61,7 +61,7 @@ export function getRecordId({ type, data }) {
   return `${type}/${RECORD_TYPES[type].getKey(data)}`;
 }
 
-/** Returns the name of the local value that holds the `data` of a rejected change. */
+/** Names the local value that holds the `data` of a rejected change, one per record and draft. */
 export function getRejectedDraftName(change) {
-  return `rejectedDraft/${getRecordId(change)}`;
+  return ['rejectedDraft', getRecordId(change), change.data.draftId].filter(Boolean).join('/');
 }

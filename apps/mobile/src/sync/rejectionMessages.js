@@ -18,6 +18,8 @@ const MESSAGES_BY_CODE = {
   HABIT_LIMIT: `That habit wasn’t added. You can have ${MAX_ACTIVE_HABITS}; archive one first.`,
   FOCUS_AREA_LIMIT: `That focus area wasn’t added. You can have ${MAX_FOCUS_AREAS}; archive one first.`,
   MAP_ITEM_LIMIT: `That wasn’t added. Your map holds up to ${MAX_MAP_ITEMS} items.`,
+  FOCUS_AREA_IN_USE: 'That focus area is in use, so it wasn’t deleted. You can archive it instead.',
+  MAP_CATEGORY_NOT_FOUND: 'That wasn’t added because its category is no longer on your map.',
   MAP_CYCLE: 'That move was undone because the map changed on another phone.',
 };
 
