@@ -1,0 +1,6 @@
+/** @import { ResponseBody } from './client' */
+
+/** @returns {ResponseBody<'listPrompts'>} */
+export function listPrompts(api) {
+  return api.get('/prompts');
+}
