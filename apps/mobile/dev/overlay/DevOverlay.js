@@ -7,6 +7,7 @@ import { TabHeader } from '../../src/components/common/TabHeader';
 import { Touchable } from '../../src/components/common/Touchable';
 import { palettes } from '../../src/styles/colors';
 import { spacing } from '../../src/styles/layout';
+import { BillingControls } from './BillingControls';
 import { DemoLogins } from './DemoLogins';
 
 /** A handle on the screen's edge that opens the development tools. */
@@ -45,6 +46,7 @@ export function DevOverlay({ services, onSession }) {
         />
       </TabHeader>
       <DemoLogins services={services} onSession={handleSession} />
+      <BillingControls controls={services.billing.controls} />
     </ScrollView>
   );
 }

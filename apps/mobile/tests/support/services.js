@@ -11,6 +11,32 @@ function DateTimePicker({ label, onChange }) {
   return <View accessible aria-label={label} onChange={onChange} />;
 }
 
+export function createTestBilling(overrides) {
+  return {
+    store: 'appStore',
+    getProducts: mockResolving([
+      {
+        productId: 'daystone.premium.monthly',
+        displayPrice: '£7.99',
+        price: 7.99,
+        currencyCode: 'GBP',
+      },
+      {
+        productId: 'daystone.premium.yearly',
+        displayPrice: '£59.99',
+        price: 59.99,
+        currencyCode: 'GBP',
+      },
+    ]),
+    purchase: mockResolving({ status: 'cancelled' }),
+    restore: mockResolving([]),
+    listPurchases: mockResolving([]),
+    finishPurchase: mockResolving(),
+    addPurchaseListener: jest.fn(() => ({ remove: jest.fn() })),
+    ...overrides,
+  };
+}
+
 export function createTestServices({ routes, isOnline }) {
   return {
     apiUrl: 'https://api.example.com',
@@ -20,6 +46,7 @@ export function createTestServices({ routes, isOnline }) {
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     appleAuth: { isAvailable: mockResolving(true), signIn: mockResolving(null) },
+    billing: createTestBilling(),
     biometrics: { isAvailable: mockResolving(true), authenticate: mockResolving(true) },
     connectivity: { subscribe: (listener) => listener(isOnline) },
     DateTimePicker,
