@@ -1,0 +1,142 @@
+/** Each entry lists the range of demo members, by index, that has joined or is going. */
+export const DEMO_POCKETS = [
+  {
+    pocket: {
+      id: '00000000-0000-4000-8000-000000000101',
+      name: 'Leeds Pocket',
+      city: 'Leeds',
+      lat: 53.79648,
+      lng: -1.54785,
+      radiusKm: 15,
+    },
+    memberRange: [0, 24],
+    meetups: [
+      {
+        meetup: {
+          id: '00000000-0000-4000-8000-000000000201',
+          title: 'Sunrise hike',
+          description:
+            'Five steady miles along the ridge, then coffee. Bring a head torch and a warm layer. Nobody gets left behind.',
+          venueName: 'Otley Chevin car park',
+          venueAddress: 'York Gate, Otley',
+          lat: 53.8925,
+          lng: -1.6905,
+          capacity: 11,
+        },
+        daysAhead: 2,
+        localTime: '07:30',
+        attendeeRange: [0, 8],
+      },
+      {
+        meetup: {
+          id: '00000000-0000-4000-8000-000000000202',
+          title: 'Chapter check-in supper',
+          description: 'One table, one question each: how is your chapter really going?',
+          venueName: 'Corn Exchange',
+          venueAddress: 'Call Lane, Leeds',
+          lat: 53.796,
+          lng: -1.5402,
+          capacity: 8,
+        },
+        daysAhead: 5,
+        localTime: '19:00',
+        attendeeRange: [6, 14],
+      },
+      {
+        meetup: {
+          id: '00000000-0000-4000-8000-000000000203',
+          title: 'Dads and kids kickabout',
+          description: 'All ages, no skill needed. We’ll bring the balls and the flask.',
+          venueName: 'Roundhay Park',
+          venueAddress: 'Mansion Lane, Leeds',
+          lat: 53.8385,
+          lng: -1.4975,
+          capacity: 20,
+        },
+        daysAhead: 16,
+        localTime: '10:00',
+        attendeeRange: [10, 16],
+      },
+    ],
+  },
+  {
+    pocket: {
+      id: '00000000-0000-4000-8000-000000000102',
+      name: 'Bradford Pocket',
+      city: 'Bradford',
+      lat: 53.79391,
+      lng: -1.75206,
+      radiusKm: 10,
+    },
+    memberRange: [8, 19],
+    meetups: [],
+  },
+  {
+    pocket: {
+      id: '00000000-0000-4000-8000-000000000103',
+      name: 'Wharfedale Pocket',
+      city: 'Ilkley',
+      lat: 53.92449,
+      lng: -1.82326,
+      radiusKm: 25,
+    },
+    memberRange: [15, 22],
+    meetups: [
+      {
+        meetup: {
+          id: '00000000-0000-4000-8000-000000000204',
+          title: 'Moor run and breakfast',
+          description: 'Eight kilometres at talking pace, with a shorter loop if you want it.',
+          venueName: 'Cow and Calf Rocks',
+          venueAddress: 'Hangingstone Road, Ilkley',
+          lat: 53.917,
+          lng: -1.8015,
+          capacity: 10,
+        },
+        daysAhead: 9,
+        localTime: '08:00',
+        attendeeRange: [15, 19],
+      },
+    ],
+  },
+  {
+    pocket: {
+      id: '00000000-0000-4000-8000-000000000104',
+      name: 'York Pocket',
+      city: 'York',
+      lat: 53.95763,
+      lng: -1.08271,
+      radiusKm: 25,
+    },
+    memberRange: [18, 23],
+    meetups: [],
+  },
+  {
+    pocket: {
+      id: '00000000-0000-4000-8000-000000000105',
+      name: 'London Pocket',
+      city: 'London',
+      lat: 51.50853,
+      lng: -0.12574,
+      radiusKm: 25,
+    },
+    memberRange: [20, 24],
+    meetups: [
+      {
+        meetup: {
+          id: '00000000-0000-4000-8000-000000000205',
+          title: 'Walk and talk on the Heath',
+          description: 'An hour’s walk in pairs, swapping at the top of the hill.',
+          venueName: 'Parliament Hill',
+          venueAddress: 'Hampstead Heath, London',
+          lat: 51.5596,
+          lng: -0.1597,
+          capacity: 16,
+        },
+        daysAhead: 10,
+        localTime: '09:30',
+        attendeeRange: [20, 23],
+      },
+    ],
+  },
+];
