@@ -2,12 +2,12 @@ import { imageCache } from '../../src/services/imageCache';
 import { keepAwake } from '../../src/services/keepAwake';
 import { links } from '../../src/services/links';
 import { location } from '../../src/services/location';
-import { photoPicker } from '../../src/services/photoPicker';
 import { snackbar } from '../standIns/snackbar';
 import { connectivity } from './connectivity';
 import { DateTimePicker } from './DateTimePicker';
 import { dialogs } from './dialogs';
 import { notifications } from './notifications';
+import { photoPicker } from './photoPicker';
 import { sharing } from './sharing';
 import { storage } from './storage';
 

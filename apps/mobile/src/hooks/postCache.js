@@ -1,0 +1,44 @@
+import { mapPageItems, removePageItems } from '../utils/pagedData';
+
+export const POSTS_KEY = ['posts'];
+const FEEDS_KEY = [...POSTS_KEY, 'feed'];
+
+export function getFeedKey(pocketId = null) {
+  return [...FEEDS_KEY, pocketId];
+}
+
+export function getPostKey(postId) {
+  return [...POSTS_KEY, 'detail', postId];
+}
+
+export function getCommentsKey(postId) {
+  return [...POSTS_KEY, 'comments', postId];
+}
+
+/** Puts a new post at the top of the main feed and of its Pocket's feed. */
+export function addCachedPost(queryClient, post) {
+  for (const feedKey of [getFeedKey(), getFeedKey(post.pocket?.id)]) {
+    queryClient.setQueryData(feedKey, (data) =>
+      mapPageItems(
+        removePageItems(data, ({ id }) => id === post.id),
+        (posts, pageIndex) => (pageIndex === 0 ? [post, ...posts] : posts),
+      ),
+    );
+  }
+}
+
+/** Applies `updatePost` to each cached copy of a post. */
+export function updateCachedPost(queryClient, postId, updatePost) {
+  queryClient.setQueryData(getPostKey(postId), (post) => post && updatePost(post));
+  queryClient.setQueriesData({ queryKey: FEEDS_KEY }, (data) =>
+    mapPageItems(data, (posts) =>
+      posts.map((post) => (post.id === postId ? updatePost(post) : post)),
+    ),
+  );
+}
+
+export function removeCachedPosts(queryClient, shouldRemove) {
+  queryClient.setQueriesData({ queryKey: FEEDS_KEY }, (data) =>
+    removePageItems(data, shouldRemove),
+  );
+}

@@ -1,0 +1,65 @@
+import { FloatingButton } from '../../components/common/FloatingButton';
+import { IconButton } from '../../components/common/IconButton';
+import { OfflineBanner } from '../../components/common/OfflineBanner';
+import { Screen } from '../../components/common/Screen';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { Column } from '../../components/common/Stack';
+import { TabHeader } from '../../components/common/TabHeader';
+import { Leaderboard } from '../../components/community/Leaderboard';
+import { PostFeed } from '../../components/community/PostFeed';
+import { useIsOnline } from '../../hooks/useIsOnline';
+
+const SECTIONS = [
+  { value: 'feed', label: 'Feed' },
+  { value: 'leaderboards', label: 'Leaderboards' },
+];
+
+export function CommunityScreen({ navigation, route }) {
+  const { section = 'feed', period = 'week' } = route.params ?? {};
+  const isOnline = useIsOnline();
+
+  const header = (
+    <Column gap="md">
+      <TabHeader subtitle="Members only" title="Community">
+        <IconButton
+          label="Meet-ups"
+          icon="calendar-outline"
+          variant="surface"
+          onPress={() => navigation.navigate('Meetups')}
+        />
+        <IconButton
+          label="Library"
+          icon="library-outline"
+          variant="surface"
+          onPress={() => navigation.navigate('Library')}
+        />
+      </TabHeader>
+      <SegmentedControl
+        options={SECTIONS}
+        value={section}
+        onChange={(value) => navigation.setParams({ section: value })}
+      />
+      <OfflineBanner message="Offline. Showing what was last loaded." />
+    </Column>
+  );
+  const postButton = (
+    <FloatingButton
+      label="Post"
+      icon="create-outline"
+      isDisabled={!isOnline}
+      onPress={() => navigation.navigate('ComposePost')}
+    />
+  );
+
+  return (
+    <Screen header={header} floatingButton={section === 'feed' && postButton} isScrollable={false}>
+      {section === 'feed' && <PostFeed />}
+      {section === 'leaderboards' && (
+        <Leaderboard
+          period={period}
+          onChangePeriod={(value) => navigation.setParams({ period: value })}
+        />
+      )}
+    </Screen>
+  );
+}
