@@ -51,7 +51,7 @@ export function countWords(text) {
   return text.match(/\S+/g)?.length ?? 0;
 }
 
-/** Appends `otherBody` to `body`, without repeating the leading lines that they share. */
+/** Appends `otherBody` to `body`, once, without the leading lines that they share. */
 export function mergeEntryBodies(body, otherBody) {
   if (isBlank(body) || otherBody.startsWith(body)) return otherBody;
 
@@ -59,5 +59,7 @@ export function mergeEntryBodies(body, otherBody) {
   const otherLines = otherBody.split('\n');
   const firstNewIndex = otherLines.findIndex((line, index) => line !== lines[index]);
   if (firstNewIndex === -1) return body;
-  return `${body.trimEnd()}\n\n${otherLines.slice(firstNewIndex).join('\n').trim()}`;
+
+  const addition = `\n\n${otherLines.slice(firstNewIndex).join('\n').trim()}`;
+  return body.endsWith(addition) ? body : body.trimEnd() + addition;
 }

@@ -8,7 +8,7 @@ import { TEXT_LIMITS } from '@daystone/domain/limits';
 import { sanitizeText, validateText } from '@daystone/domain/text';
 import { randomUUID } from 'expo-crypto';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
-import { selectEntry } from './journal';
+import { selectEntry, selectIsWritten } from './journal';
 import { selectRecord, selectRecords } from './selectors';
 
 const type = 'journalEntry';
@@ -61,15 +61,21 @@ export function openDraft(state, date) {
   return { date, mode, body, baseUpdatedAt: record?.updatedAt ?? null, draftId: randomUUID() };
 }
 
-function isUnchanged(state, draft) {
+/** Returns whether the entry of the draft's date has the draft's text. Blank text is no entry. */
+export function selectIsEntryBody(state, draft) {
   const entry = selectEntry(state, draft.date);
-  return entry ? entry.body === draft.body && entry.mode === draft.mode : !isWrittenEntry(draft);
+  return entry ? entry.body === sanitizeText(draft.body) : !isWrittenEntry(draft);
 }
 
 async function queueEdit(account, draft) {
-  if (isUnchanged(account.store.getState(), draft)) return true;
+  if (!isWrittenEntry(draft) && !selectIsWritten(account.store.getState(), draft.date)) return true;
   const data = { ...draft, body: sanitizeText(draft.body) };
   return account.commitMutation([{ type, data }], { isAutosave: true });
+}
+
+/** Lists the `[name, value]` pairs of the local values that hold earlier text of `draft`. */
+function listEarlierCopies({ localValues }, { draftId }) {
+  return Object.entries(localValues).filter(([, value]) => value.draftId === draftId);
 }
 
 /**
@@ -77,19 +83,21 @@ async function queueEdit(account, draft) {
  * stored as the local draft instead. Resolves to whether the text reached the phone's storage.
  */
 export async function saveDraft(account, draft) {
-  const localName = LOCAL_DRAFT_PREFIX + draft.date;
+  const localDraftName = LOCAL_DRAFT_PREFIX + draft.date;
   if (validateText(draft.body, TEXT_LIMITS.journalBody) === 'TOO_LONG') {
-    return account.setLocalValue(localName, draft);
+    return account.setLocalValue(localDraftName, draft);
   }
-  const previousLocalDraft = selectLocalDraft(account.store.getState(), draft.date);
+
+  const earlierCopies = listEarlierCopies(account.store.getState(), draft);
   if (!(await queueEdit(account, draft))) {
     // A local value stays in memory even when its write fails too.
-    await account.setLocalValue(localName, draft);
+    await account.setLocalValue(localDraftName, draft);
     return false;
   }
-  // A later save may have stored a newer local draft while this one was being written.
-  const localDraft = selectLocalDraft(account.store.getState(), draft.date);
-  if (localDraft && localDraft === previousLocalDraft) await account.setLocalValue(localName, null);
+  for (const [name, copy] of earlierCopies) {
+    const isReplaced = account.store.getState().localValues[name] !== copy;
+    if (!isReplaced) await account.setLocalValue(name, null);
+  }
   return true;
 }
 

@@ -1,0 +1,38 @@
+import { parseSearchTerms } from '@daystone/domain/journalSearch';
+import { foldText } from '@daystone/domain/text';
+import { useDeferredValue, useEffect } from 'react';
+import { selectEntries } from '../store/journal';
+import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+import { useAccountState } from './useAccount';
+
+const FOLD_BATCH_SIZE = 100;
+
+const getFoldedBody = memoizeByIdentity(({ body }) => foldText(body));
+
+/** Folds `entries` in short batches, ahead of the first search. Returns a function that stops it. */
+function foldInBackground(entries) {
+  let timer;
+  function foldBatch(startIndex) {
+    const endIndex = startIndex + FOLD_BATCH_SIZE;
+    for (const entry of entries.slice(startIndex, endIndex)) getFoldedBody(entry);
+    if (endIndex < entries.length) timer = setTimeout(() => foldBatch(endIndex));
+  }
+  foldBatch(0);
+  return () => clearTimeout(timer);
+}
+
+function searchEntries(entries, terms) {
+  if (terms.length === 0) return [];
+  return entries.filter((entry) => terms.every((term) => getFoldedBody(entry).includes(term)));
+}
+
+/** `matches` are the entries that contain every word of `query`, newest first. */
+export function useJournalSearch(query) {
+  const entries = useAccountState(selectEntries);
+  const deferredQuery = useDeferredValue(query);
+
+  useEffect(() => foldInBackground(entries), [entries]);
+
+  const terms = parseSearchTerms(deferredQuery);
+  return { terms, matches: searchEntries(entries, terms), entryCount: entries.length };
+}
