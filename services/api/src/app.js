@@ -9,6 +9,7 @@ import { buildLoggerOptions } from './logging.js';
 import authentication from './plugins/authentication.js';
 import errorHandler, { sendError } from './plugins/errorHandler.js';
 import openApi from './plugins/openApi.js';
+import subscriptionRefresh from './plugins/subscriptionRefresh.js';
 import validation from './plugins/validation.js';
 
 const DEFAULT_BODY_LIMIT_BYTES = 128 * 1024;
@@ -41,6 +42,7 @@ export async function buildApp({ config, db, integrations, logStream, plugins = 
   await app.register(errorHandler);
   await app.register(validation);
   await app.register(authentication);
+  await app.register(subscriptionRefresh);
   await app.register(openApi);
   await app.register(autoload, { dir: join(import.meta.dirname, 'routes') });
 

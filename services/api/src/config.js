@@ -32,6 +32,7 @@ const configSchema = {
     LLM_BASE_URL: httpUrl,
     LLM_MODEL: text,
     LLM_API_KEY: text,
+    LLM_PROVIDER_NAME: text,
     SEARCH_BASE_URL: httpUrl,
   },
   dependencies: {

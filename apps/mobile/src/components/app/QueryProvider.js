@@ -17,6 +17,13 @@ const MAX_CACHE_LENGTH = 450_000;
 /** Raise it when the shape of a cached response changes, to discard the stored cache. */
 const CACHE_VERSION = '1';
 
+const PERSIST_OPTIONS = {
+  maxAge: CACHE_LIFETIME_MS,
+  buster: CACHE_VERSION,
+  // A restored mutation has no function to run, and would block the later ones of its scope.
+  dehydrateOptions: { shouldDehydrateMutation: () => false },
+};
+
 function shouldRetry(failureCount, error) {
   const isClientError = error.status >= 400 && error.status < 500;
   return failureCount < 1 && !isClientError;
@@ -60,7 +67,7 @@ export function QueryProvider({ children }) {
   return (
     <PersistQueryClientProvider
       client={client}
-      persistOptions={{ persister, maxAge: CACHE_LIFETIME_MS, buster: CACHE_VERSION }}
+      persistOptions={{ ...PERSIST_OPTIONS, persister }}
       onSuccess={() => client.invalidateQueries({ refetchType: 'none' })}
     >
       {children}
