@@ -48,7 +48,7 @@ export function listMessages(db, userId) {
   return db('aiMessages')
     .where({ userId })
     .orderBy('sequence')
-    .select('id', 'role', 'content', 'sources', 'createdAt');
+    .select('role', 'content', 'sources', 'createdAt');
 }
 
 export async function deleteMessages(db, userId) {

@@ -1,4 +1,5 @@
 import { normalizeLine, sanitizeText } from '@daystone/domain/text';
+import { withTimeout } from 'es-toolkit';
 
 const REQUEST_TIMEOUT_MS = 6000;
 const MAX_RESULT_COUNT = 4;
@@ -33,22 +34,22 @@ export function createWebSearch(config) {
 
   const searchUrl = `${config.SEARCH_BASE_URL.replace(/\/+$/, '')}/search`;
 
+  async function requestResults(query, signal) {
+    const parameters = new URLSearchParams({
+      q: truncateLine(query.replace(OPERATOR_PREFIX, '$1'), MAX_QUERY_LENGTH),
+      format: 'json',
+      safesearch: '1',
+    });
+    const response = await fetch(`${searchUrl}?${parameters}`, { redirect: 'error', signal });
+    if (!response.ok) throw new Error(`SearXNG returned status ${response.status}`);
+
+    const { results } = await response.json();
+    return results.filter(isWebPage).slice(0, MAX_RESULT_COUNT).map(parseResult);
+  }
+
   return {
     /** Resolves to the best `{ title, url, excerpt }` results. */
-    async fetchResults(query, signal) {
-      const parameters = new URLSearchParams({
-        q: truncateLine(query.replace(OPERATOR_PREFIX, '$1'), MAX_QUERY_LENGTH),
-        format: 'json',
-        safesearch: '1',
-      });
-      const response = await fetch(`${searchUrl}?${parameters}`, {
-        redirect: 'error',
-        signal: AbortSignal.any([signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]),
-      });
-      if (!response.ok) throw new Error(`SearXNG returned status ${response.status}`);
-
-      const { results } = await response.json();
-      return results.filter(isWebPage).slice(0, MAX_RESULT_COUNT).map(parseResult);
-    },
+    fetchResults: (query, signal) =>
+      withTimeout(() => requestResults(query, signal), REQUEST_TIMEOUT_MS),
   };
 }
