@@ -1,0 +1,25 @@
+import { Card } from '../common/Card';
+import { Logo } from '../common/Logo';
+import { Column, Row } from '../common/Stack';
+import { Text } from '../common/Text';
+
+export function FutureSelfHero({ overline, title, message }) {
+  return (
+    <Card variant="hero">
+      <Row gap="md" align="flex-start">
+        <Column gap="xs" isFlexible>
+          <Text variant="overline" color="accent">
+            {overline}
+          </Text>
+          <Text role="heading" variant="title" color="onHero">
+            {title}
+          </Text>
+        </Column>
+        <Logo size={72} color="onHero" />
+      </Row>
+      <Text variant="small" color="onHeroMuted">
+        {message}
+      </Text>
+    </Card>
+  );
+}

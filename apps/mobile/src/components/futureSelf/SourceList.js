@@ -1,0 +1,58 @@
+import { useServices } from '../../hooks/useServices';
+import { roundCorners, sizes, spacing } from '../../styles/layout';
+import { createThemedStyles } from '../../styles/theme';
+import { Icon } from '../common/Icon';
+import { Column } from '../common/Stack';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+function SourceLink({ source: { title, url }, number }) {
+  const styles = useStyles();
+  const { links, snackbar } = useServices();
+  const siteName = new URL(url).hostname.replace(/^www\./, '');
+
+  function openSource() {
+    links.openWebPage(url).catch(() => snackbar.show({ text: 'That page couldn’t be opened.' }));
+  }
+
+  return (
+    <Touchable role="link" label={`${title}, ${siteName}`} onPress={openSource} style={styles.link}>
+      <Text variant="smallStrong" color="accentText" isTabular>
+        {number}
+      </Text>
+      <Column isFlexible>
+        <Text variant="smallMedium" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {siteName}
+        </Text>
+      </Column>
+      <Icon name="open-outline" color="textMuted" size={16} />
+    </Touchable>
+  );
+}
+
+export function SourceList({ sources }) {
+  if (sources.length === 0) return null;
+  return (
+    <Column gap="xs">
+      {sources.map((source, index) => (
+        <SourceLink key={source.url} source={source} number={index + 1} />
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  link: {
+    ...roundCorners(spacing.md),
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

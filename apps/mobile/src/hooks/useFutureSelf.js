@@ -1,0 +1,137 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { orderBy, uniqBy } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useStore } from 'zustand';
+import { getErrorMessage } from '../api/errorMessages';
+import { clearExchanges, fetchExchanges, fetchFutureSelfStatus } from '../api/futureSelf';
+import {
+  clearUnansweredMessages,
+  getReplyStore,
+  removeUnansweredMessage,
+  selectUnansweredMessages,
+  sendMessage,
+} from '../store/futureSelf';
+import { getTimeZone } from '../utils/timeZone';
+import { useAccount, useAccountState } from './useAccount';
+import { useLocalValue } from './useLocalValue';
+import { usePagedQuery } from './usePagedQuery';
+import { useServices } from './useServices';
+import { useToday } from './useToday';
+
+const STATUS_KEY = ['futureSelf', 'status'];
+const EXCHANGES_KEY = ['futureSelf', 'exchanges'];
+const EMPTY_HISTORY = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
+
+function prependExchange({ pages: [firstPage, ...laterPages], pageParams }, exchange) {
+  const items = uniqBy([exchange, ...firstPage.items], ({ id }) => id);
+  return { pages: [{ ...firstPage, items }, ...laterPages], pageParams };
+}
+
+function keepFirstPage(history) {
+  return history && { pages: history.pages.slice(0, 1), pageParams: [null] };
+}
+
+export function useFutureSelfStatus() {
+  const { api } = useAccount();
+  const today = useToday();
+  const query = useQuery({
+    queryKey: STATUS_KEY,
+    queryFn: () => fetchFutureSelfStatus(api, getTimeZone()),
+  });
+  const { refetch } = query;
+
+  // The quota resets at midnight. A date in the key would leave nothing cached to show offline.
+  useEffect(() => void refetch({ cancelRefetch: false }), [refetch, today]);
+  return query;
+}
+
+/** Consent covers the recipients in `status`, and is asked again when they change. */
+export function useFutureSelfConsent(status) {
+  const [consent, setConsent] = useLocalValue('futureSelf/consent');
+  const { providerName, isSearchEnabled } = status ?? {};
+  return {
+    hasConsented:
+      consent !== null &&
+      consent.providerName === providerName &&
+      consent.isSearchEnabled === isSearchEnabled,
+    giveConsent: () => setConsent({ providerName, isSearchEnabled }),
+    withdrawConsent: () => setConsent(null),
+  };
+}
+
+export function useActiveExchange() {
+  return useStore(getReplyStore(useAccount()), (state) => state.activeExchange);
+}
+
+/** Returns a usePagedQuery result whose `items` also hold unanswered messages, newest first. */
+export function useConversation() {
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  const activeExchange = useActiveExchange();
+  const unansweredMessages = useAccountState(selectUnansweredMessages);
+  const history = usePagedQuery({
+    queryKey: EXCHANGES_KEY,
+    fetchPage: (cursor) => fetchExchanges(account.api, cursor),
+    staleTime: 0,
+  });
+
+  // A refetch reads every cached page, so the older ones are dropped on leaving.
+  useEffect(() => () => void queryClient.setQueryData(EXCHANGES_KEY, keepFirstPage), [queryClient]);
+
+  // The server finishes a reply whose connection was lost.
+  const answeredId = unansweredMessages.find((message) =>
+    history.items?.some(({ id }) => id === message.id),
+  )?.id;
+  useEffect(() => {
+    if (answeredId) removeUnansweredMessage(account, answeredId);
+  }, [account, answeredId]);
+
+  if (!history.items) return history;
+  const settledItems = orderBy([...history.items, ...unansweredMessages], ['createdAt'], ['desc']);
+  const items = activeExchange ? [activeExchange, ...settledItems] : settledItems;
+  return { ...history, items: uniqBy(items, ({ id }) => id) };
+}
+
+export function useMessageActions() {
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  const { apiUrl } = useServices();
+
+  async function onExchange(exchange) {
+    await queryClient.cancelQueries({ queryKey: EXCHANGES_KEY });
+    queryClient.setQueryData(EXCHANGES_KEY, (history = EMPTY_HISTORY) =>
+      prependExchange(history, exchange),
+    );
+    AccessibilityInfo.announceForAccessibility(exchange.reply);
+  }
+
+  async function submitMessage(message) {
+    await sendMessage({ account, apiUrl, onExchange }, message);
+    queryClient.invalidateQueries({ queryKey: STATUS_KEY });
+  }
+
+  return {
+    sendQuestion: (question) => submitMessage({ id: randomUUID(), question: question.trim() }),
+    retryMessage: submitMessage,
+    discardMessage: ({ id }) => removeUnansweredMessage(account, id),
+    stopReply: () => getReplyStore(account).getState().stopController?.abort(),
+  };
+}
+
+export function useClearConversation() {
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  const { snackbar } = useServices();
+
+  return useMutation({
+    mutationFn: () => clearExchanges(account.api),
+    async onSuccess() {
+      await queryClient.cancelQueries({ queryKey: EXCHANGES_KEY });
+      queryClient.setQueryData(EXCHANGES_KEY, EMPTY_HISTORY);
+      await clearUnansweredMessages(account);
+    },
+    onError: (error) => snackbar.show({ text: getErrorMessage(error) }),
+  }).mutate;
+}
