@@ -1,15 +1,13 @@
 import { countJournalEntries, sumDeepWorkMinutes } from '@daystone/domain/activity';
 import { getChapterRange } from '@daystone/domain/chapters';
 import { summarizeRange } from '@daystone/domain/completion';
-import { selectChecksByHabit, selectHabits, selectRecords } from '../store/selectors';
+import { selectRecords } from '../store/selectors';
 import { useAccountState } from './useAccount';
-import { useToday } from './useToday';
+import { useHabitHistory } from './useHabitHistory';
 
 /** `entryCount` and `deepWorkMinutes` are incomplete until selectIsHistoryLoaded is true. */
 export function useChapterSummary(chapter) {
-  const today = useToday();
-  const habits = useAccountState(selectHabits);
-  const checksByHabit = useAccountState(selectChecksByHabit);
+  const { habits, checksByHabit, today } = useHabitHistory();
   const entries = useAccountState((state) => selectRecords(state, 'journalEntry'));
   const sessions = useAccountState((state) => selectRecords(state, 'deepWorkSession'));
 

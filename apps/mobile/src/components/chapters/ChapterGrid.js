@@ -3,9 +3,7 @@ import { listDates } from '@daystone/domain/dates';
 import { chunk } from 'es-toolkit';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useAccountState } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useToday';
-import { selectChecksByHabit, selectHabits } from '../../store/selectors';
+import { useHabitHistory } from '../../hooks/useHabitHistory';
 import { radii, spacing } from '../../styles/layout';
 import { createThemedStyles } from '../../styles/theme';
 import { formatCount } from '../../utils/formatNumbers';
@@ -30,9 +28,7 @@ const Cell = memo(function Cell({ completionRate, isToday }) {
 /** The 90 days of `chapter` for a hero card, each shaded by the share of habits kept. */
 export function ChapterGrid({ chapter }) {
   const styles = useStyles();
-  const today = useToday();
-  const habits = useAccountState(selectHabits);
-  const checksByHabit = useAccountState(selectChecksByHabit);
+  const { habits, checksByHabit, today } = useHabitHistory();
 
   const lastDate = chapter.closedDate ?? today;
   const days = listDates(chapter.startDate, chapter.endDate).map((date) => ({

@@ -1,12 +1,10 @@
 import { getLocalDate } from '@daystone/domain/dates';
 import { planHabitReminders } from '@daystone/domain/habitReminders';
 import { useEffect, useEffectEvent } from 'react';
-import { useAccountState } from '../../hooks/useAccount';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
+import { useHabitHistory } from '../../hooks/useHabitHistory';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../hooks/useServices';
-import { useToday } from '../../hooks/useToday';
-import { selectChecksByHabit, selectHabits } from '../../store/selectors';
 import { buildLocalInstant, getTimeOfDay } from '../../utils/formatDates';
 
 function buildNotification({ habit, date }) {
@@ -28,9 +26,7 @@ function planNotifications(habits, checksByHabit) {
 export function HabitReminderScheduler() {
   const { notifications, snackbar } = useServices();
   const { permission } = useNotificationPermission();
-  const today = useToday();
-  const habits = useAccountState(selectHabits);
-  const checksByHabit = useAccountState(selectChecksByHabit);
+  const { habits, checksByHabit, today } = useHabitHistory();
 
   function scheduleReminders() {
     notifications
