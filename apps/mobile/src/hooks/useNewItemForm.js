@@ -1,7 +1,9 @@
+import { isListFull } from '@daystone/domain/identityLists';
+import { isBlank } from '@daystone/domain/text';
 import { useState } from 'react';
 import { getItemTextError } from '../components/identity/listContent';
 import { selectIdentity } from '../store/identity';
-import { useAccount } from './useAccount';
+import { useAccountState } from './useAccount';
 import { useLocalValue } from './useLocalValue';
 
 /**
@@ -9,7 +11,8 @@ import { useLocalValue } from './useLocalValue';
  * value `draftName` until `add(text)` resolves to true.
  */
 export function useNewItemForm({ section, draftName, add }) {
-  const account = useAccount();
+  const otherItems = useAccountState(selectIdentity)[section];
+  const isFull = isListFull(section, otherItems);
   const [text, setText] = useLocalValue(draftName, '');
   const [error, setError] = useState(null);
 
@@ -20,7 +23,6 @@ export function useNewItemForm({ section, draftName, add }) {
 
   /** Resolves to whether the item was added. */
   async function submit() {
-    const otherItems = selectIdentity(account.store.getState())[section];
     const textError = getItemTextError(text, { section, otherItems });
     setError(textError);
     if (textError) return false;
@@ -30,5 +32,10 @@ export function useNewItemForm({ section, draftName, add }) {
     return isStored;
   }
 
-  return { section, text, error, changeText, submit };
+  /** Adds any text that is still in the field. Resolves to false when it could not be added. */
+  async function submitPendingText() {
+    return isFull || isBlank(text) || submit();
+  }
+
+  return { section, text, error, isFull, changeText, submit, submitPendingText };
 }

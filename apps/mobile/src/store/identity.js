@@ -43,6 +43,12 @@ export function getSectionDraftName(section) {
   return getRejectedDraftName(buildSectionChange(section));
 }
 
+/** Counts the sections with an edit that exists only as a draft on this phone. */
+export function selectIdentityDraftCount({ localValues }) {
+  const prefix = getSectionDraftName('');
+  return Object.keys(localValues).filter((name) => name.startsWith(prefix)).length;
+}
+
 /** Returns the change that links the building pattern `patternId` to the habit `habitId`. */
 export function buildPatternLinkChange(state, { patternId, habitId }) {
   return buildItemChange(state, { section: 'building', itemId: patternId, fields: { habitId } });

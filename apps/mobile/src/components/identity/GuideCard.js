@@ -31,7 +31,7 @@ export function GuideCard() {
       <Row align="flex-start">
         <Column gap="xs" isFlexible>
           <Text role="heading" variant="heading">
-            {isStarted ? 'Pick up where you left off' : 'Decide who you’re becoming'}
+            {isStarted ? 'You’ve made a start' : 'Decide who you’re becoming'}
           </Text>
           <Text variant="small" color="textMuted">
             {isStarted

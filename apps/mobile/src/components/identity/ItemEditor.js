@@ -1,5 +1,4 @@
 import { getItemText, LIST_RULES, normalizeItemText } from '@daystone/domain/identityLists';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAccount, useAccountState } from '../../hooks/useAccount';
 import { useAutosavedText } from '../../hooks/useAutosavedText';
@@ -47,10 +46,9 @@ function ItemTextField({ section, item, ...fieldProps }) {
 
 /**
  * The editor of one role or pattern. `fieldProps` go to its text field, `children` edit its links,
- * and `onDelete` leaves the screen.
+ * and `onDone` and `onDelete` leave the screen.
  */
-export function ItemEditor({ section, item, title, fieldProps, onDelete, children }) {
-  const navigation = useNavigation();
+export function ItemEditor({ section, item, title, fieldProps, onDone, onDelete, children }) {
   const removeWithUndo = useRemoveIdentityItem(section);
 
   function deleteItem() {
@@ -70,7 +68,7 @@ export function ItemEditor({ section, item, title, fieldProps, onDelete, childre
   return (
     <Screen
       header={<ScreenHeader title={title} isModal action={deleteButton} />}
-      footer={<Button label="Done" onPress={navigation.goBack} />}
+      footer={<Button label="Done" onPress={onDone} />}
     >
       <ItemTextField key={item.id} section={section} item={item} {...fieldProps} />
       {children}

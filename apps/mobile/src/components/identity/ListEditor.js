@@ -1,5 +1,4 @@
-import { findItemByText, getItemText, isListFull } from '@daystone/domain/identityLists';
-import { isBlank } from '@daystone/domain/text';
+import { findItemByText, getItemText } from '@daystone/domain/identityLists';
 import { useAccount, useAccountState } from '../../hooks/useAccount';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { useNewItemForm } from '../../hooks/useNewItemForm';
@@ -21,7 +20,7 @@ import { SortableList } from '../common/SortableList';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { DraftNotice } from './DraftNotice';
-import { getListFullMessage, LIST_CONTENT } from './listContent';
+import { LIST_CONTENT } from './listContent';
 import { NewItemField } from './NewItemField';
 import { QuestionHeading } from './QuestionHeading';
 
@@ -78,11 +77,9 @@ export function ListEditor({ section, header, getSubtitle, onEditItem, finishLab
   const add = (text) => addItem(account, { section, text });
   const form = useNewItemForm({ section, draftName: `newIdentityItem/${section}`, add });
   const { question, explanation } = LIST_CONTENT[section];
-  const isFull = isListFull(section, items);
 
   const { submit: finishEditing } = useSubmit(async () => {
-    const hasPendingItem = !isFull && !isBlank(form.text);
-    if (!hasPendingItem || (await form.submit())) onFinish();
+    if (await form.submitPendingText()) onFinish();
   });
 
   function saveOrder(orderedItems) {
@@ -127,13 +124,7 @@ export function ListEditor({ section, header, getSubtitle, onEditItem, finishLab
           <>
             <QuestionHeading question={question} hint={explanation} />
             <RejectedListNotice section={section} />
-            {isFull ? (
-              <Text variant="smallMedium" color="accentText">
-                {getListFullMessage(section)}
-              </Text>
-            ) : (
-              <NewItemField form={form} />
-            )}
+            <NewItemField form={form} />
           </>
         }
         footer={
@@ -143,7 +134,7 @@ export function ListEditor({ section, header, getSubtitle, onEditItem, finishLab
                 Tap one to edit it. Drag its handle to reorder.
               </Text>
             )}
-            {!isFull && <Suggestions section={section} items={items} onAdd={add} />}
+            {!form.isFull && <Suggestions section={section} items={items} onAdd={add} />}
           </>
         }
       />

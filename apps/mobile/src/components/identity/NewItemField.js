@@ -1,11 +1,20 @@
 import { LIST_RULES } from '@daystone/domain/identityLists';
+import { Text } from '../common/Text';
 import { TextButton } from '../common/TextButton';
 import { TextField } from '../common/TextField';
-import { LIST_CONTENT } from './listContent';
+import { getListFullMessage, LIST_CONTENT } from './listContent';
 
 /** `form` is the result of useNewItemForm. */
 export function NewItemField({ form }) {
   const { fieldLabel, placeholder, noun } = LIST_CONTENT[form.section];
+  if (form.isFull) {
+    return (
+      <Text variant="smallMedium" color="accentText">
+        {getListFullMessage(form.section)}
+      </Text>
+    );
+  }
+
   return (
     <TextField
       label={fieldLabel}

@@ -52,8 +52,8 @@ function BuildingRow({ pattern }) {
   if (habit) return <LinkedBuildingRow pattern={pattern} habit={habit} />;
 
   return (
-    <Row>
-      <Column isFlexible>
+    <Row isWrapping style={styles.unlinkedRow}>
+      <Column style={styles.pattern}>
         <PatternRow section="building" pattern={pattern} />
       </Column>
       <TextButton
@@ -83,5 +83,7 @@ export function PatternList({ section, onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  habitButton: { maxWidth: '40%' },
+  unlinkedRow: { rowGap: 0 },
+  pattern: { flexGrow: 1, maxWidth: '100%' },
+  habitButton: { marginLeft: 'auto' },
 });

@@ -1,7 +1,5 @@
-import { isListFull } from '@daystone/domain/identityLists';
 import { useAccount, useAccountState } from '../../hooks/useAccount';
-import { useNewItemForm } from '../../hooks/useNewItemForm';
-import { addReplacement, selectIdentity, updateItem } from '../../store/identity';
+import { selectIdentity, updateItem } from '../../store/identity';
 import { ListCard } from '../common/ListCard';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -9,15 +7,10 @@ import { ChoiceRow } from './ChoiceRow';
 import { NewItemField } from './NewItemField';
 import { PatternIcon } from './PatternIcon';
 
-/** Chooses or adds the building pattern that replaces the breaking `pattern`. */
-export function ReplacementPicker({ pattern }) {
+/** Chooses the building pattern that replaces the breaking `pattern`. `form` adds a new one. */
+export function ReplacementPicker({ pattern, form }) {
   const account = useAccount();
   const { building } = useAccountState(selectIdentity);
-  const form = useNewItemForm({
-    section: 'building',
-    draftName: `newReplacement/${pattern.id}`,
-    add: (text) => addReplacement(account, { patternId: pattern.id, text }),
-  });
 
   function toggleReplacement(id) {
     const fields = { replacementId: id === pattern.replacementId ? null : id };
@@ -47,7 +40,7 @@ export function ReplacementPicker({ pattern }) {
           ))}
         </ListCard>
       )}
-      {!isListFull('building', building) && <NewItemField form={form} />}
+      <NewItemField form={form} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { getSectionTextLimit } from '@daystone/domain/identity';
 import { sanitizeText, validateText } from '@daystone/domain/text';
+import { StyleSheet } from 'react-native';
 import { useAccount, useAccountState } from '../../hooks/useAccount';
 import { useAutosavedText } from '../../hooks/useAutosavedText';
 import { getSectionDraftName, saveSection, selectSectionValue } from '../../store/identity';
@@ -17,5 +18,19 @@ export function SectionTextField({ section, ...fieldProps }) {
     save: (value) => saveSection(account, { section, value }, { isAutosave: true }),
   });
 
-  return <AutosavedField autosave={autosave} limit={limit} isProse isLabelHidden {...fieldProps} />;
+  return (
+    <AutosavedField
+      autosave={autosave}
+      limit={limit}
+      isProse
+      isLabelHidden
+      inputStyle={styles.input}
+      {...fieldProps}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  // Long text scrolls inside the field, so that the counter and the error stay in view.
+  input: { maxHeight: 214 },
+});

@@ -36,13 +36,14 @@ function EarlierAnswers({ answers }) {
   );
 }
 
-function FinalStep({ onRestart }) {
+function FinalStep({ answers, onRestart }) {
   return (
     <>
       <QuestionHeading
         question="Now say it in one sentence"
         hint="Read your answers back. The last is usually closest."
       />
+      <EarlierAnswers answers={answers} />
       <SectionTextField
         section="why"
         label="My why"
@@ -102,9 +103,9 @@ export function WhyQuestionFlow({ header, storedAnswers, onChangeAnswers }) {
       }
     >
       <StepProgress filledCount={stepIndex + 1} stepCount={WHY_PROMPTS.length + 1} />
-      {stepIndex > 0 && <EarlierAnswers answers={answers.slice(0, stepIndex)} />}
       {prompt ? (
         <>
+          {stepIndex > 0 && <EarlierAnswers answers={answers.slice(0, stepIndex)} />}
           <QuestionHeading question={prompt.question} hint={prompt.hint} />
           <TextField
             key={stepIndex}
@@ -120,7 +121,7 @@ export function WhyQuestionFlow({ header, storedAnswers, onChangeAnswers }) {
           />
         </>
       ) : (
-        <FinalStep onRestart={restartQuestions} />
+        <FinalStep answers={answers} onRestart={restartQuestions} />
       )}
     </Screen>
   );

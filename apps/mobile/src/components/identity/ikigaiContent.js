@@ -2,7 +2,10 @@ import { palettes } from '../../styles/colors';
 
 const [amber, teal, blue, red] = palettes.light.chartSeries;
 
-/** The first of `prompts` is the usual question; the others ask the same thing another way. */
+/**
+ * `nextLabel` is for the button that leads to the field. The first of `prompts` is the usual
+ * question; the others ask the same thing another way.
+ */
 export const IKIGAI_CONTENT = {
   love: {
     title: 'What you love',
@@ -27,6 +30,7 @@ export const IKIGAI_CONTENT = {
   goodAt: {
     title: 'What you’re good at',
     diagramLabel: 'Good\nat',
+    nextLabel: 'Next: what you’re good at',
     color: amber,
     example: 'Staying calm. Explaining hard things simply.',
     prompts: [
@@ -47,6 +51,7 @@ export const IKIGAI_CONTENT = {
   paidFor: {
     title: 'What you can be paid for',
     diagramLabel: 'Paid\nfor',
+    nextLabel: 'Next: what pays',
     color: teal,
     example: 'Running projects. Fixing what others can’t.',
     prompts: [
@@ -67,6 +72,7 @@ export const IKIGAI_CONTENT = {
   worldNeeds: {
     title: 'What the world needs',
     diagramLabel: 'World\nneeds',
+    nextLabel: 'Next: what’s needed',
     color: blue,
     example: 'Patient teachers. Neighbours who turn up.',
     prompts: [
@@ -87,7 +93,8 @@ export const IKIGAI_CONTENT = {
   centre: {
     title: 'Where they meet',
     diagramLabel: 'Ikigai',
-    example: 'Build things that last, and teach others to.',
+    nextLabel: 'Next: where they meet',
+    example: 'Make useful things and pass on the craft.',
     prompts: [
       {
         question: 'Where do they meet?',

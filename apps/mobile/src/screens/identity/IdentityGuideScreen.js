@@ -29,7 +29,7 @@ function GuideHero({ progress: { completedCount, sectionCount, nextSection } }) 
       </Text>
       <Text variant="small" color="onHeroMuted">
         {nextSection
-          ? 'Only you can read this. It saves as you go, so leave whenever you like.'
+          ? 'No other member can read this. It saves as you go, so leave whenever you like.'
           : 'Link a habit to each role, and every tick becomes evidence.'}
       </Text>
       <StepProgress

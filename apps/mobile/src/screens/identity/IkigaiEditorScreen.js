@@ -1,5 +1,5 @@
 import { getIkigaiSection, IKIGAI_FIELDS, listEmptyIkigaiFields } from '@daystone/domain/identity';
-import { clamp, lowerFirst } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/common/Card';
@@ -18,15 +18,17 @@ import { selectIdentity } from '../../store/identity';
 import { spacing } from '../../styles/layout';
 
 const DIAGRAM_HEIGHT_RATIO = 0.275;
-const MIN_DIAGRAM_SIZE = 176;
+const MIN_DIAGRAM_SIZE = 196;
 const MAX_DIAGRAM_SIZE = 252;
 
-function IkigaiQuestion({ field }) {
+/** Children go directly above the field, where they stay in view with the keyboard open. */
+function IkigaiQuestion({ field, children }) {
   const { title, example, prompts } = IKIGAI_CONTENT[field];
   const [promptIndex, setPromptIndex] = useState(0);
   return (
     <>
       <QuestionHeading {...prompts[promptIndex]} />
+      {children}
       <SectionTextField
         section={getIkigaiSection(field)}
         label={title}
@@ -68,7 +70,7 @@ export function IkigaiEditorScreen({ navigation, route }) {
   );
   const footer = (
     <StepFooter
-      nextLabel={nextField ? `Next: ${lowerFirst(IKIGAI_CONTENT[nextField].title)}` : 'Done'}
+      nextLabel={nextField ? IKIGAI_CONTENT[nextField].nextLabel : 'Done'}
       onNext={nextField ? openNextStep : navigation.goBack}
       onPrevious={previousField && (() => setField(previousField))}
     />
@@ -77,11 +79,7 @@ export function IkigaiEditorScreen({ navigation, route }) {
   // The key saves the previous step's text and resets the scroll position.
   return (
     <Screen key={field} header={header} footer={footer}>
-      {field === 'centre' ? (
-        <Card style={styles.answers}>
-          <IkigaiAnswers ikigai={ikigai} onSelect={setField} />
-        </Card>
-      ) : (
+      {field !== 'centre' && (
         <IkigaiDiagram
           ikigai={ikigai}
           size={clamp(height * DIAGRAM_HEIGHT_RATIO, MIN_DIAGRAM_SIZE, MAX_DIAGRAM_SIZE)}
@@ -89,7 +87,13 @@ export function IkigaiEditorScreen({ navigation, route }) {
           onSelect={setField}
         />
       )}
-      <IkigaiQuestion field={field} />
+      <IkigaiQuestion field={field}>
+        {field === 'centre' && (
+          <Card style={styles.answers}>
+            <IkigaiAnswers ikigai={ikigai} onSelect={setField} />
+          </Card>
+        )}
+      </IkigaiQuestion>
     </Screen>
   );
 }

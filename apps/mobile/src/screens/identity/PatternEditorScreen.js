@@ -1,30 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { DeletedItemState } from '../../components/identity/DeletedItemState';
 import { ItemEditor } from '../../components/identity/ItemEditor';
 import { PatternHabitPicker } from '../../components/identity/PatternHabitPicker';
 import { ReplacementPicker } from '../../components/identity/ReplacementPicker';
-import { useAccountState } from '../../hooks/useAccount';
-import { selectIdentity } from '../../store/identity';
+import { useAccount, useAccountState } from '../../hooks/useAccount';
+import { useNewItemForm } from '../../hooks/useNewItemForm';
+import { useSubmit } from '../../hooks/useSubmit';
+import { addReplacement, selectIdentity } from '../../store/identity';
 
-export function PatternEditorScreen({ navigation, route }) {
+function PatternEditor({ label, ...editorProps }) {
+  const navigation = useNavigation();
+  return (
+    <ItemEditor
+      title="Edit pattern"
+      fieldProps={{ label, isProse: true, inputStyle: styles.input }}
+      onDone={navigation.goBack}
+      onDelete={navigation.goBack}
+      {...editorProps}
+    />
+  );
+}
+
+function BreakingPatternEditor({ pattern }) {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const form = useNewItemForm({
+    section: 'building',
+    draftName: `newReplacement/${pattern.id}`,
+    add: (text) => addReplacement(account, { patternId: pattern.id, text }),
+  });
+  const { submit: finishEditing } = useSubmit(async () => {
+    if (await form.submitPendingText()) navigation.goBack();
+  });
+
+  return (
+    <PatternEditor section="breaking" item={pattern} label="I’m breaking" onDone={finishEditing}>
+      <ReplacementPicker pattern={pattern} form={form} />
+    </PatternEditor>
+  );
+}
+
+export function PatternEditorScreen({ route }) {
   const { section, patternId } = route.params;
   const pattern = useAccountState(selectIdentity)[section].find(({ id }) => id === patternId);
   if (!pattern) return <DeletedItemState noun="pattern" />;
-
-  const isBreaking = section === 'breaking';
-  const label = isBreaking ? 'I’m breaking' : 'I’m building';
-  const LinkPicker = isBreaking ? ReplacementPicker : PatternHabitPicker;
+  if (section === 'breaking') return <BreakingPatternEditor pattern={pattern} />;
 
   return (
-    <ItemEditor
-      section={section}
-      item={pattern}
-      title="Edit pattern"
-      fieldProps={{ label, isProse: true, inputStyle: styles.input }}
-      onDelete={navigation.goBack}
-    >
-      <LinkPicker pattern={pattern} />
-    </ItemEditor>
+    <PatternEditor section="building" item={pattern} label="I’m building">
+      <PatternHabitPicker pattern={pattern} />
+    </PatternEditor>
   );
 }
 

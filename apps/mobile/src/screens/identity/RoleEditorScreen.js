@@ -19,6 +19,7 @@ export function RoleEditorScreen({ navigation, route }) {
       item={role}
       title="Edit role"
       fieldProps={{ label: 'Name' }}
+      onDone={navigation.goBack}
       onDelete={closeRoleScreens}
     >
       <RoleHabitPicker role={role} />
