@@ -4,8 +4,9 @@ export const DAY_MS = 86_400_000;
 export const DAYS_PER_WEEK = 7;
 
 const DATE_PATTERN = /^[12]\d{3}-\d{2}-\d{2}$/;
-const UNIX_EPOCH_WEEKDAY = 4;
+const MAX_CACHED_WEEKDAYS = 20_000;
 const formattersByTimeZone = new Map();
+const weekdaysByDate = new Map();
 
 function buildDate(year, month, day) {
   return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
@@ -72,10 +73,18 @@ export function getLaterDate(firstDate, secondDate) {
   return firstDate > secondDate ? firstDate : secondDate;
 }
 
-/** Returns 0 for Sunday through 6 for Saturday, as in `Habit.days`. */
+/**
+ * Returns 0 for Sunday through 6 for Saturday, as in `Habit.days`. Results are cached because a
+ * summary calls this for each habit on each date, and parsing `date` is most of that cost.
+ */
 export function getWeekday(date) {
-  const remainder = (toEpochDay(date) + UNIX_EPOCH_WEEKDAY) % DAYS_PER_WEEK;
-  return (remainder + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const cachedWeekday = weekdaysByDate.get(date);
+  if (cachedWeekday !== undefined) return cachedWeekday;
+
+  const weekday = new Date(toEpochDay(date) * DAY_MS).getUTCDay();
+  if (weekdaysByDate.size === MAX_CACHED_WEEKDAYS) weekdaysByDate.clear();
+  weekdaysByDate.set(date, weekday);
+  return weekday;
 }
 
 /** Returns the Monday of the ISO week that contains `date`. */

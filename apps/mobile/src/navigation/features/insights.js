@@ -1,1 +1,3 @@
-export const insightsFeature = { screens: [] };
+import { InsightsScreen } from '../../screens/insights/InsightsScreen';
+
+export const insightsFeature = { screens: [{ name: 'Insights', component: InsightsScreen }] };
