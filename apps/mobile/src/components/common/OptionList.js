@@ -1,0 +1,25 @@
+import { Icon } from './Icon';
+import { ListCard } from './ListCard';
+import { ListRow } from './ListRow';
+
+/** A card of radio rows. `options` are `{ value, title, subtitle? }`. */
+export function OptionList({ options, value, onSelect }) {
+  return (
+    <ListCard>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <ListRow
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            title={option.title}
+            subtitle={option.subtitle}
+            trailing={isSelected && <Icon name="checkmark-circle" color="accentText" size={24} />}
+            onPress={() => onSelect(option.value)}
+          />
+        );
+      })}
+    </ListCard>
+  );
+}

@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import { radii, roundCorners, spacing } from '../../styles/layout';
+import { formatCount } from '../../utils/formatNumbers';
+import { Card } from '../common/Card';
+import { Column } from '../common/Stack';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { Landscape } from '../meetups/Landscape';
+import { joinDetails } from '../meetups/meetupDisplay';
+
+/** `trailing` sits beside the pressable area, so it may be a control of its own. */
+export function PocketCard({ pocket, locationText, trailing, onPress }) {
+  const { id, name, memberCount, upcomingMeetupCount } = pocket;
+  const activityText = joinDetails(
+    formatCount(memberCount, 'member'),
+    upcomingMeetupCount > 0 && formatCount(upcomingMeetupCount, 'meet-up'),
+  );
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={`${name}, ${locationText}, ${activityText}`}
+        onPress={onPress}
+        style={styles.summary}
+      >
+        <Landscape seed={id} style={styles.artwork} />
+        <Column isFlexible>
+          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="small" color="textMuted">
+            {locationText}
+          </Text>
+          <Text variant="caption" color="accentText" style={styles.activity}>
+            {activityText}
+          </Text>
+        </Column>
+      </Touchable>
+      {trailing}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  artwork: { ...roundCorners(radii.control), width: 64, height: 68 },
+  activity: { marginTop: 2 },
+});
