@@ -1,0 +1,105 @@
+import { getSiteName, isHttpsUrl } from '@daystone/domain/library';
+import { capitalize } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../components/common/Badge';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { DetailScreen, getExistingResource } from '../../components/common/DetailScreen';
+import { Column, Row } from '../../components/common/Stack';
+import { Text } from '../../components/common/Text';
+import { LibraryCover } from '../../components/library/LibraryCover';
+import { formatAuthors, formatItemCaption } from '../../components/library/libraryDisplay';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLibraryItem } from '../../hooks/useLibrary';
+import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../styles/layout';
+
+const COVER_WIDTH = 180;
+const LOCKED_MESSAGE = 'Premium opens our notes on this one, its link and the rest of the Library.';
+const NOT_FOUND_STATE = {
+  icon: 'library-outline',
+  title: 'No longer in the Library',
+  message: 'There’s plenty more on the shelves.',
+};
+
+function ItemDetails({ item }) {
+  return (
+    <>
+      <Column gap="base" align="center" style={styles.summary}>
+        <LibraryCover item={item} fixedWidth={COVER_WIDTH} />
+        <Column gap="xs">
+          <Text role="heading" variant="title" align="center">
+            {item.title}
+          </Text>
+          <Text color="textMuted" align="center">
+            {formatAuthors(item)}
+          </Text>
+        </Column>
+        <Row justify="center" isWrapping>
+          <Badge label={capitalize(item.topic)} />
+          <Badge label={formatItemCaption(item)} />
+        </Row>
+      </Column>
+      <Card>
+        <Text role="heading" variant="overline" color="accentText">
+          {item.isLocked ? 'Part of Premium' : 'Why it’s here'}
+        </Text>
+        <Text>{item.isLocked ? LOCKED_MESSAGE : item.description}</Text>
+        {item.isbn && (
+          <Text selectable variant="caption" color="textMuted">
+            ISBN {item.isbn}
+          </Text>
+        )}
+      </Card>
+    </>
+  );
+}
+
+function LinkButton({ url }) {
+  const isOnline = useIsOnline();
+  const { links, snackbar } = useServices();
+  const openLink = () =>
+    links
+      .openWebPage(url)
+      .catch(() => snackbar.show({ text: 'Couldn’t open a browser for that link.' }));
+  return (
+    <Button
+      label={`Open ${getSiteName(url)}`}
+      icon="open-outline"
+      isDisabled={!isOnline}
+      onPress={openLink}
+    />
+  );
+}
+
+export function LibraryItemScreen({ navigation, route }) {
+  const query = useLibraryItem(route.params.itemId);
+  const item = getExistingResource(query);
+
+  function renderFooter({ isLocked, externalUrl }) {
+    if (isLocked)
+      return (
+        <Button
+          label="See Premium"
+          icon="lock-open-outline"
+          onPress={() => navigation.navigate('Upgrade')}
+        />
+      );
+    return externalUrl && isHttpsUrl(externalUrl) ? <LinkButton url={externalUrl} /> : null;
+  }
+
+  return (
+    <DetailScreen
+      title="Library"
+      query={query}
+      footer={item && renderFooter(item)}
+      notFoundState={NOT_FOUND_STATE}
+    >
+      <ItemDetails item={item} />
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingVertical: spacing.sm },
+});
