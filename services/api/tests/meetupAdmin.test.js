@@ -175,3 +175,18 @@ describe('the staff list', () => {
     assert.deepEqual(titles, ['First', 'Second', 'Third']);
   });
 });
+
+test('the overview counts published content without cancelled meetups', async () => {
+  await createMeetup(staff);
+  await cancelMeetup(await createMeetup(staff));
+
+  const { body } = await staff.get('/admin/overview');
+
+  assert.deepEqual(body, {
+    reviewCaseCount: 0,
+    replyReportCount: 0,
+    libraryItemCount: 24,
+    pocketCount: 2,
+    upcomingMeetupCount: 1,
+  });
+});

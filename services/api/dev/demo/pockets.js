@@ -7,7 +7,7 @@ export const DEMO_POCKETS = [
       city: 'Leeds',
       lat: 53.79648,
       lng: -1.54785,
-      radiusKm: 15,
+      radiusKm: 25,
     },
     memberRange: [0, 24],
     meetups: [

@@ -24,7 +24,7 @@ function selectMeetups(db, userId) {
     });
 }
 
-function whereScheduled(query, now) {
+export function whereScheduled(query, now) {
   return query.whereNull('cancelledAt').where('startsAt', '>', now);
 }
 
