@@ -1,6 +1,7 @@
 import { getDateInTimeZone } from '@daystone/domain/dates';
 import { normalizeLine } from '@daystone/domain/text';
 import { findChapterByNumber, startChapter } from './chapters.js';
+import { assertNoSlur } from './slurScreening.js';
 import { normalizeHomeArea, runUserTransaction, serializeUser, setUserFields } from './users.js';
 
 /** Saves the profile and starts Chapter 1. A repeated call changes nothing and returns both. */
@@ -10,6 +11,7 @@ export function completeOnboarding(db, { userId, profile, now }) {
     if (existingChapter) return { user: serializeUser(user), chapter: existingChapter };
 
     const { displayName, intention, timeZone } = profile;
+    assertNoSlur(displayName, 'displayName');
     setUserFields(user, { displayName: normalizeLine(displayName), ...normalizeHomeArea(profile) });
     const startDate = getDateInTimeZone(now, timeZone);
     const chapter = await startChapter(trx, { user, number: 1, intention, startDate });
