@@ -13,6 +13,7 @@ import { WeekRow } from '../../components/dashboard/WeekRow';
 import { WhyCard } from '../../components/dashboard/WhyCard';
 import { DeepWorkCard } from '../../components/deepWork/DeepWorkCard';
 import { JournalCard } from '../../components/journal/JournalCard';
+import { NextMeetupRow } from '../../components/meetups/NextMeetupRow';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 
 export function DashboardScreen() {
@@ -32,6 +33,7 @@ export function DashboardScreen() {
       <ListCard>
         <WeekRow />
         <RankRow />
+        <NextMeetupRow />
       </ListCard>
       <SectionHeader title="Explore" />
       <ExploreRow />
