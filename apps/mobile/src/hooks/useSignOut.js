@@ -1,4 +1,5 @@
 import { withTimeout } from 'es-toolkit';
+import { selectLocalDraftCount } from '../store/journalDrafts';
 import { formatCount } from '../utils/formatNumbers';
 import { useAccount } from './useAccount';
 import { useServices } from './useServices';
@@ -7,24 +8,26 @@ import { useSubmit } from './useSubmit';
 
 const FINAL_SYNC_TIMEOUT_MS = 8000;
 
-function buildConfirmation(pendingCount) {
-  if (pendingCount === 0) {
+function buildConfirmation(state) {
+  const unsyncedCount = state.pendingCount + selectLocalDraftCount(state);
+  if (unsyncedCount === 0) {
     return {
       title: 'Sign out?',
       message: 'What you’ve saved stays in your account. Drafts on this phone are removed.',
       confirmLabel: 'Sign out',
     };
   }
+  const remedy = state.pendingCount > 0 ? 'Get online first' : 'Finish your journal drafts first';
   return {
-    title: `${formatCount(pendingCount, 'change')} not synced yet`,
-    message: 'Signing out now loses what hasn’t synced. Get online first to keep it.',
+    title: `${formatCount(unsyncedCount, 'change')} not synced yet`,
+    message: `Signing out now loses what hasn’t synced. ${remedy} to keep it.`,
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
     isDestructive: true,
   };
 }
 
-/** Tries to sync, then signs out after a confirmation that warns of any pending mutations. */
+/** Tries to sync, then signs out after a confirmation that warns of anything unsynced. */
 export function useSignOut() {
   const account = useAccount();
   const { dialogs } = useServices();
@@ -34,8 +37,7 @@ export function useSignOut() {
     if (account.store.getState().pendingCount > 0) {
       await Promise.allSettled([withTimeout(account.synchronize, FINAL_SYNC_TIMEOUT_MS)]);
     }
-    const confirmation = buildConfirmation(account.store.getState().pendingCount);
-    if (await dialogs.confirm(confirmation)) await signOut();
+    if (await dialogs.confirm(buildConfirmation(account.store.getState()))) await signOut();
   });
   return { signOut: submit, isSigningOut: isSubmitting };
 }

@@ -1,9 +1,10 @@
 import { createStore } from 'zustand';
+import { getErrorMessage } from '../api/errorMessages';
 
 const STORAGE_KEY = 'preferences';
 
 /** Settings of the phone rather than of a user. `appearance` is 'system', 'light' or 'dark'. */
-export function createPreferencesStore({ storage }) {
+export function createPreferencesStore({ storage, snackbar }) {
   return createStore((set) => ({
     appearance: 'system',
 
@@ -13,7 +14,11 @@ export function createPreferencesStore({ storage }) {
 
     async setAppearance(appearance) {
       set({ appearance });
-      await storage.setItem(STORAGE_KEY, JSON.stringify({ appearance }));
+      try {
+        await storage.setItem(STORAGE_KEY, JSON.stringify({ appearance }));
+      } catch {
+        snackbar.show({ text: getErrorMessage({ code: 'STORAGE_FAILED' }) });
+      }
     },
   }));
 }

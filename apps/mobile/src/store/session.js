@@ -7,9 +7,10 @@ import { selectIsAppLockEnabled } from './appLock';
 import { loadCredentials, removeCredentials, saveCredentials } from './credentials';
 import { updateOnboardingDraft } from './onboarding';
 
-function clearAccountData({ userStorage }) {
+async function clearAccountData({ photoPicker, sharing }, { userStorage }) {
   // The cursor goes first, so that an interrupted clearing leads to a full download.
-  return userStorage.clear({ firstKey: SYNC_STATE_KEY });
+  await userStorage.clear({ firstKey: SYNC_STATE_KEY });
+  await Promise.all([photoPicker.clearPhotos(), sharing.clearFiles()]);
 }
 
 /**
@@ -73,7 +74,7 @@ export function createSessionStore(services) {
       async signOut() {
         const { account } = get();
         await endSession(account);
-        await clearAccountData(account);
+        await clearAccountData(services, account);
         // Without a connection, the discarded token is left to expire.
         Promise.allSettled([revokeSession(account.api)]);
       },
@@ -83,7 +84,7 @@ export function createSessionStore(services) {
         const { account } = get();
         const deletion = await deleteAccount(account.api, { shouldDeletePosts });
         await endSession(account, { deletion });
-        await clearAccountData(account);
+        await clearAccountData(services, account);
       },
     };
   });

@@ -41,8 +41,8 @@ export const PRIVACY_POLICY = {
       icon: 'sparkles-outline',
       title: 'Future Self',
       paragraphs: [
-        'Nothing is sent until you agree. Each message then goes to our AI provider with your recent conversation, identity work, habits and streaks, chapter intention and last ten journal entries. Its web searches reach outside search engines.',
-        'We keep the conversation until you clear it. Staff can read a reply only if you report it.',
+        'Nothing is sent until you agree. Each message then goes to our AI provider with your recent conversation, identity work, habits and streaks, chapter intention and last ten journal entries. Your name and e-mail address aren’t attached. Its web searches reach outside search engines.',
+        'We keep the conversation until you clear it. Staff can read a reply only if you report it, and aren’t shown who you are.',
       ],
     },
     {

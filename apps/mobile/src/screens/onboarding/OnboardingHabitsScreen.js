@@ -10,6 +10,10 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { useToday } from '../../hooks/useToday';
 import { finishOnboarding } from '../../store/onboarding';
 
+const MESSAGES_BY_CODE = {
+  SLUR_DETECTED: 'We can’t show your name to members. Go back and try another form of it.',
+};
+
 export function OnboardingHabitsScreen() {
   const account = useAccount();
   const today = useToday();
@@ -21,7 +25,7 @@ export function OnboardingHabitsScreen() {
       stepNumber={4}
       footer={
         <>
-          <FieldError message={error && getErrorMessage(error)} />
+          <FieldError message={error && getErrorMessage(error, MESSAGES_BY_CODE)} />
           <Button label="Start Chapter 1" isLoading={isSubmitting} onPress={submit} />
         </>
       }
