@@ -18,6 +18,7 @@ const HISTORY_PAGE_DAYS = 15 * DAYS_PER_WEEK;
 const MIN_WEEKDAY_DUE_COUNT = 3;
 const MIN_WEAK_WEEKDAY_GAP = 0.15;
 const MAX_WEAK_WEEKDAYS = 2;
+const RATE_TIE_TOLERANCE = 0.05;
 
 /** Returns the whole ISO weeks of one history page. Page 0 ends with the week of `today`. */
 export function getHistoryPageRange(today, pageIndex) {
@@ -44,12 +45,13 @@ export function summarizeHabitWeekdays({ habit, checkedDates, today }) {
   });
 }
 
-/** Lists the weekdays that share the lowest rate, if that is clearly below the others' mean. */
+/** Lists the weekdays that tie for the lowest rate, if that is clearly below the others' mean. */
 function listWeakWeekdays(summaries) {
   const rates = summaries.map(({ completionRate }) => completionRate);
   const lowestRate = Math.min(...rates);
-  const otherRates = rates.filter((rate) => rate > lowestRate);
-  const weakest = summaries.filter(({ completionRate }) => completionRate === lowestRate);
+  const maxTiedRate = lowestRate + RATE_TIE_TOLERANCE;
+  const otherRates = rates.filter((rate) => rate > maxTiedRate);
+  const weakest = summaries.filter(({ completionRate }) => completionRate <= maxTiedRate);
   if (otherRates.length === 0 || weakest.length > MAX_WEAK_WEEKDAYS) return [];
 
   const meanRate = otherRates.reduce((total, rate) => total + rate) / otherRates.length;

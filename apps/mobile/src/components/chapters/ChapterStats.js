@@ -5,6 +5,12 @@ import { formatDuration, formatNumber, formatPercent, selectNoun } from '../../u
 import { StatRow } from '../common/StatRow';
 
 const LOADING_VALUE = '…';
+const MAX_EXACT_MINUTES = 600;
+
+/** Drops the minutes of a long total, which would not fit in a third of the row. */
+function formatDeepWork(minutes) {
+  return formatDuration(minutes > MAX_EXACT_MINUTES ? minutes - (minutes % 60) : minutes);
+}
 
 /** The figures of `chapter`. `habitMetric` selects the first: 'completionRate' or 'xp'. */
 export function ChapterStats({ chapter, habitMetric = 'completionRate', isOnHero = false }) {
@@ -20,7 +26,7 @@ export function ChapterStats({ chapter, habitMetric = 'completionRate', isOnHero
       label: selectNoun(entryCount, 'entry', 'entries'),
     },
     {
-      value: isHistoryLoaded ? formatDuration(deepWorkMinutes) : LOADING_VALUE,
+      value: isHistoryLoaded ? formatDeepWork(deepWorkMinutes) : LOADING_VALUE,
       label: 'deep work',
     },
   ];

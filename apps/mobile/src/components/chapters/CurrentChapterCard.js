@@ -15,6 +15,8 @@ import { ChapterGrid } from './ChapterGrid';
 import { ChapterStats } from './ChapterStats';
 import { formatChapterDay } from './formatChapterDay';
 
+const MAX_HEADING_LENGTH = 80;
+
 function UpcomingChapter({ chapter }) {
   return (
     <>
@@ -81,7 +83,12 @@ export function CurrentChapterCard({ chapter }) {
         </Text>
       </Row>
       <Row gap="xs" align="flex-start">
-        <Text role="heading" variant="heading" color="onHero" style={styles.intention}>
+        <Text
+          role="heading"
+          variant={chapter.intention.length > MAX_HEADING_LENGTH ? 'prose' : 'heading'}
+          color="onHero"
+          style={styles.intention}
+        >
           {chapter.intention}
         </Text>
         <IconButton

@@ -1,4 +1,3 @@
-import { listCheckWindowDates } from '@daystone/domain/schedule';
 import { calculateLevel } from '@daystone/domain/xp';
 import { useAccountState } from '../../hooks/useAccount';
 import { useCountUp } from '../../hooks/useCountUp';
@@ -11,7 +10,7 @@ import { formatDate } from '../../utils/formatDates';
 import { formatNumber } from '../../utils/formatNumbers';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
-import { DAY_COLUMN_WIDTH, PANEL_INSET, PANEL_PADDING } from './gridLayout';
+import { DAY_COLUMN_WIDTH, DayColumns, PANEL_INSET, PANEL_PADDING } from './DayColumns';
 
 const DAY_TEXT_PROPS = {
   color: 'onAccent',
@@ -34,39 +33,44 @@ function XpTotal() {
   );
 }
 
-export function HabitGridHeader() {
+function DayHeading({ date }) {
+  const styles = useStyles();
+  const isToday = date === useToday();
+  return (
+    <Column align="center" aria-hidden style={[styles.day, isToday && styles.today]}>
+      <Text variant="caption" {...DAY_TEXT_PROPS}>
+        {isToday ? 'Today' : formatDate(date, 'weekdayShort')}
+      </Text>
+      <Text variant="bodyStrong" {...DAY_TEXT_PROPS}>
+        {formatDate(date, 'day')}
+      </Text>
+    </Column>
+  );
+}
+
+export function HabitGridHeader({ isStacked }) {
   const styles = useStyles();
   const today = useToday();
 
   return (
-    <Row style={styles.header}>
+    <Row style={[styles.header, isStacked && styles.stackedHeader]}>
       <Column gap="xs" isFlexible style={styles.summary}>
         <Text variant="overline" color="accentText" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {formatDate(today, 'month')}
         </Text>
         <XpTotal />
       </Column>
-      {listCheckWindowDates(today).map((date) => (
-        <Column
-          key={date}
-          align="center"
-          aria-hidden
-          style={[styles.day, date === today && styles.today]}
-        >
-          <Text variant="caption" {...DAY_TEXT_PROPS}>
-            {date === today ? 'Today' : formatDate(date, 'weekdayShort')}
-          </Text>
-          <Text variant="bodyStrong" {...DAY_TEXT_PROPS}>
-            {formatDate(date, 'day')}
-          </Text>
-        </Column>
-      ))}
+      <DayColumns
+        hasPanel={isStacked}
+        renderDay={(date) => <DayHeading key={date} date={date} />}
+      />
     </Row>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   header: { gap: 0, paddingBottom: spacing.xs },
+  stackedHeader: { paddingBottom: spacing.sm },
   summary: { marginRight: spacing.md },
   day: {
     ...roundCorners(radii.card - PANEL_INSET - PANEL_PADDING),

@@ -1,4 +1,4 @@
-import { isStreakDate, listCheckWindowDates } from '@daystone/domain/schedule';
+import { isStreakDate } from '@daystone/domain/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { DAY_COLUMN_WIDTH } from './gridLayout';
+import { DAY_COLUMN_WIDTH, DayColumns } from './DayColumns';
 import { HabitCheckbox } from './HabitCheckbox';
 import { formatCheckLabel, formatStreak } from './habitDisplay';
 
@@ -29,20 +29,19 @@ function DayCell({ habit, date }) {
   );
 }
 
-export const HabitGridRow = memo(function HabitGridRow({ habit }) {
+export const HabitGridRow = memo(function HabitGridRow({ habit, isStacked }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const today = useToday();
   const streak = useStreak(habit);
   const caption = habit.paused ? 'Paused after today' : formatStreak(streak);
   const captionColor = streak > 0 ? 'accentText' : 'textMuted';
 
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.stackedRow : styles.row}>
       <Touchable
         label={`${habit.name}, ${caption}`}
         onPress={() => navigation.navigate('HabitDetail', { habitId: habit.id })}
-        style={styles.details}
+        style={[styles.details, !isStacked && styles.inlineDetails]}
       >
         <Text variant="bodyMedium">{habit.name}</Text>
         <Row gap="xs">
@@ -52,19 +51,20 @@ export const HabitGridRow = memo(function HabitGridRow({ habit }) {
           </Text>
         </Row>
       </Touchable>
-      {listCheckWindowDates(today).map((date) => (
-        <DayCell key={date} habit={habit} date={date} />
-      ))}
+      <DayColumns
+        hasPanel={isStacked}
+        renderDay={(date) => <DayCell key={date} habit={habit} date={date} />}
+      />
     </View>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
+  stackedRow: { paddingBottom: spacing.sm },
+  inlineDetails: { flex: 1, marginRight: spacing.md },
   details: {
-    flex: 1,
     minHeight: 66,
-    marginRight: spacing.md,
     paddingVertical: spacing.md,
     justifyContent: 'center',
     borderTopWidth: 1,

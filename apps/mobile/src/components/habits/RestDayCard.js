@@ -14,7 +14,7 @@ export function RestDayCard({ isEveryHabitPaused }) {
         <Text variant="small" color="onHeroMuted">
           {isEveryHabitPaused
             ? 'Every habit is paused. Your streaks will be here when you resume.'
-            : 'Nothing is due today, and your streaks are safe. Rest is part of the plan.'}
+            : 'Nothing is due today, and your streaks are safe.'}
         </Text>
       </Column>
       <Logo size={64} color="onHero" />

@@ -61,5 +61,5 @@ export function ChapterDaysScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.xs, paddingHorizontal: spacing.xs, marginBottom: -spacing.sm },
+  heading: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
 });

@@ -58,7 +58,7 @@ export function IntentionEditorScreen({ navigation, route }) {
 
   return (
     <Screen header={<ScreenHeader title="Edit intention" isModal />} footer={footer}>
-      <OfflineBanner message="Changing your intention needs a connection." />
+      <OfflineBanner message="Offline. This edit needs a connection." />
       <StepHeading overline={`Chapter ${chapter.number}`} title="What is it for?">
         One sentence. Your days so far still count.
       </StepHeading>

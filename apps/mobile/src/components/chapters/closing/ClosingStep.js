@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../styles/layout';
 import { OfflineBanner } from '../../common/OfflineBanner';
 import { StepProgress } from '../../common/ProgressBar';
 import { Screen } from '../../common/Screen';
@@ -17,7 +19,7 @@ export function ClosingStep({ chapter, stepNumber, overline, title, children, ..
   );
 
   return (
-    <Screen header={header} {...screenProps}>
+    <Screen header={header} contentStyle={styles.content} {...screenProps}>
       <OfflineBanner message="Closing needs a connection. What you write is kept on this phone." />
       <Column gap="xs">
         <Text variant="overline" color="accentText">
@@ -31,3 +33,7 @@ export function ClosingStep({ chapter, stepNumber, overline, title, children, ..
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md },
+});

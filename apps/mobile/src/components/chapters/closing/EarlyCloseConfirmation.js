@@ -50,8 +50,8 @@ export function EarlyCloseConfirmation({ chapter, dayNumber, onConfirm }) {
         />
         <ListRow
           icon="create-outline"
-          title="Change the intention instead"
-          subtitle="A new direction, without starting again."
+          title="Edit the intention instead"
+          subtitle="A new direction, the same chapter."
           onPress={() => navigation.replace('IntentionEditor')}
         />
       </ListCard>

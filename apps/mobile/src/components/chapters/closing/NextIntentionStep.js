@@ -69,7 +69,7 @@ export function NextIntentionStep({ chapter, draft, onChange, submission }) {
         <ListRow
           icon="compass-outline"
           title="Review your identity"
-          subtitle="Are your roles and your why still true? A copy is kept with this chapter."
+          subtitle="Is it still true? A copy is kept with this chapter."
           isDisabled={isSubmitting}
           onPress={() => navigation.navigate('IdentityReview')}
         />

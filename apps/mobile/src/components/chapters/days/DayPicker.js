@@ -37,6 +37,7 @@ function DayOption({ date, dayNumber, isSelected, onPress }) {
 export function DayPicker({ chapter, selectedDayNumber, lastDayNumber, onSelect }) {
   const pageStart = selectedDayNumber - ((selectedDayNumber - 1) % PAGE_DAY_COUNT);
   const pageEnd = pageStart + PAGE_DAY_COUNT - 1;
+  const lastPageDay = chapter.closedDate ? Math.min(pageEnd, lastDayNumber) : pageEnd;
   const getDate = (dayNumber) => addDays(chapter.startDate, dayNumber - 1);
 
   function renderDay(dayNumber) {
@@ -74,10 +75,10 @@ export function DayPicker({ chapter, selectedDayNumber, lastDayNumber, onSelect 
         }}
       >
         <Text variant="overline" color="accent">
-          Days {pageStart} to {pageEnd}
+          Days {pageStart} to {lastPageDay}
         </Text>
         <Text variant="bodyStrong" color="onHero">
-          {formatDateRange(getDate(pageStart), getDate(pageEnd), 'shortWithYear')}
+          {formatDateRange(getDate(pageStart), getDate(lastPageDay), 'shortWithYear')}
         </Text>
       </PagedHeading>
       <Column gap="xs" role="radiogroup" aria-label="Day" style={styles.grid}>

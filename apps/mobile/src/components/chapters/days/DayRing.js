@@ -29,6 +29,7 @@ export function DayRing({ dayNumber, fraction = 0, isSelected = false }) {
             fill={isComplete ? colors.accent : 'none'}
             strokeDasharray={[fraction * CIRCUMFERENCE, CIRCUMFERENCE]}
             strokeLinecap="round"
+            transform={`rotate(-90 ${CENTER.cx} ${CENTER.cy})`}
           />
         )}
       </Svg>
@@ -46,6 +47,5 @@ export function DayRing({ dayNumber, fraction = 0, isSelected = false }) {
 
 const styles = StyleSheet.create({
   container: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
-  // The rotation starts the arc at the top.
-  drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  drawing: { position: 'absolute' },
 });

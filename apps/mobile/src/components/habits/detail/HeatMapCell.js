@@ -9,13 +9,13 @@ export const HeatMapCell = memo(function HeatMapCell({ status, isToday = false }
   return <View style={[styles.cell, isToday && styles.today, styles[status]]} />;
 });
 
-// Each status has its own shape, so that colour is not the only signal.
+// Each status has its own shape or size, so that colour is not the only signal.
 const useStyles = createThemedStyles((colors) => ({
   cell: { ...roundCorners('30%'), aspectRatio: 1 },
   today: { borderWidth: 2, borderColor: colors.text },
   kept: { backgroundColor: colors.accent },
   extra: { borderRadius: radii.pill, borderWidth: 3, borderColor: colors.accentStrong },
-  missed: { backgroundColor: colors.track },
+  missed: { backgroundColor: colors.border, transform: [{ scale: 0.8 }] },
   unscheduled: {
     borderRadius: radii.pill,
     backgroundColor: colors.border,

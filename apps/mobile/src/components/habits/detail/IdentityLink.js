@@ -23,7 +23,7 @@ export function IdentityLink({ habit }) {
       <ListRow
         icon="compass-outline"
         title="Count it toward a role"
-        subtitle={patternCaption ?? 'Make each tick evidence of who you are'}
+        subtitle={patternCaption ?? 'Make each tick evidence'}
         onPress={chooseRole}
       />
     );

@@ -18,7 +18,7 @@ const WEAK_SERIES_INDEX = 3;
 function describePattern({ kind, weekdays, summary }) {
   if (kind === 'insufficient') return 'Give it three weeks and your pattern will show here.';
   if (kind === 'perfect') return 'You’ve kept this one every time it was due.';
-  if (kind === 'even') return 'No day of the week stands out.';
+  if (kind === 'even') return 'No single day is holding this one back.';
   if (kind === 'single') {
     return `On a ${formatWeekday(summary.weekday)} you’ve kept it ${summary.keptCount} out of ${summary.dueCount} times.`;
   }

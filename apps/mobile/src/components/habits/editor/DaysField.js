@@ -5,12 +5,14 @@ import { radii, sizes, spacing } from '../../../styles/layout';
 import { createThemedStyles } from '../../../styles/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../../styles/typography';
 import { formatWeekday } from '../../../utils/formatDates';
-import { Chip, ChipGroup } from '../../common/Chip';
 import { FieldError } from '../../common/FieldError';
+import { SegmentedControl } from '../../common/SegmentedControl';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { findNamedSchedule, NAMED_SCHEDULES } from '../habitDisplay';
 import { FieldCard } from './FieldCard';
+
+const PRESET_OPTIONS = NAMED_SCHEDULES.map(({ name, days }) => ({ label: name, value: days }));
 
 function WeekdayToggle({ weekday, isSelected, onPress }) {
   const styles = useStyles();
@@ -37,10 +39,14 @@ function WeekdayToggle({ weekday, isSelected, onPress }) {
 
 export function DaysField({ days, caption, error, onChange }) {
   const styles = useStyles();
-  const selectedSchedule = findNamedSchedule(days);
 
   return (
     <FieldCard title="Days" caption={caption}>
+      <SegmentedControl
+        options={PRESET_OPTIONS}
+        value={findNamedSchedule(days)?.days}
+        onChange={onChange}
+      />
       <View style={styles.weekdays}>
         {ISO_WEEKDAY_ORDER.map((weekday) => (
           <WeekdayToggle
@@ -52,17 +58,6 @@ export function DaysField({ days, caption, error, onChange }) {
         ))}
       </View>
       <FieldError message={error} />
-      <ChipGroup>
-        {NAMED_SCHEDULES.map((schedule) => (
-          <Chip
-            key={schedule.name}
-            label={schedule.name}
-            variant="muted"
-            isSelected={schedule === selectedSchedule}
-            onPress={() => onChange(schedule.days)}
-          />
-        ))}
-      </ChipGroup>
     </FieldCard>
   );
 }
