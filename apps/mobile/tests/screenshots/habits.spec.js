@@ -1,15 +1,9 @@
 import { range } from 'es-toolkit';
 import { createEmptyMember, createMember, test } from '../e2e/support/fixtures';
-import { launchHabitsTab, openHabit, uploadHabits } from '../e2e/support/habits';
+import { launchHabitsTab, launchWithHabits, openHabit } from '../e2e/support/habits';
 import { captureScreen } from './capture';
 
 const TOMORROW_WEEKDAY = (new Date().getUTCDay() + 1) % 7;
-
-async function launchWithHabits(phone, habits) {
-  const member = await createEmptyMember();
-  await uploadHabits(member, habits);
-  await launchHabitsTab(phone, member);
-}
 
 test('habits, detail and editor', async ({ phone, page }) => {
   await launchHabitsTab(phone, await createMember());

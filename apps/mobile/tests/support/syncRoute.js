@@ -1,14 +1,9 @@
-/** Returns a handler for 'POST /sync' that applies every mutation and also returns `records`. */
-export function respondWithRecords(records) {
-  return ({ body: { cursor, mutations } }) => ({
-    cursor: cursor + 1,
+/** Returns a sync route that applies each mutation and sends what was pushed to `records`. */
+export function createSyncRoute(records) {
+  return jest.fn(({ body }) => ({
+    cursor: 1,
     hasMore: false,
-    results: mutations.map(({ id }) => ({ id, status: 'applied' })),
-    records: [
-      ...records,
-      ...mutations.flatMap(({ changes, updatedAt }) =>
-        changes.map((change) => ({ ...change, updatedAt })),
-      ),
-    ],
-  });
+    results: body.mutations.map(({ id }) => ({ id, status: 'applied' })),
+    records: records.splice(0),
+  }));
 }

@@ -15,14 +15,11 @@ export function enterNextIntention({ page }, intention) {
 }
 
 /** Goes from the close flow's first step to its final button, without pressing that. */
-export async function completeClosingSteps(
-  phone,
-  { reflection = 'Mornings decide the day.', intention = 'Run a marathon' } = {},
-) {
+export async function completeClosingSteps(phone) {
   await phone.pressButton('Reflect on it');
-  await enterReflection(phone, reflection);
+  await enterReflection(phone, 'Mornings decide the day.');
   await phone.pressButton('Set the next intention');
-  await enterNextIntention(phone, intention);
+  await enterNextIntention(phone, 'Run a marathon');
 }
 
 /** Closes Chapter 1 through the API, as another phone would. */

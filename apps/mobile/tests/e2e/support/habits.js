@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createEmptyMember } from './fixtures';
 
 function syncMutations(member, mutations) {
   return member.request('POST', '/sync', { cursor: 0, deviceId: randomUUID(), mutations });
@@ -12,8 +13,7 @@ export async function fetchRecords(member, type) {
     .map(({ data }) => data);
 }
 
-/** Stores `habits` on the server. Each is daily unless it has `days`. */
-export function uploadHabits(member, habits) {
+function uploadHabits(member, habits) {
   const changes = habits.map((habit, sortOrder) => ({
     type: 'habit',
     deleted: false,
@@ -26,6 +26,14 @@ export function uploadHabits(member, habits) {
 export async function launchHabitsTab(phone, member) {
   await phone.launch(member);
   await phone.openTab('Habits');
+}
+
+/** Opens the Habits tab of a new member with `habits`, daily by default, and resolves to him. */
+export async function launchWithHabits(phone, habits) {
+  const member = await createEmptyMember();
+  await uploadHabits(member, habits);
+  await launchHabitsTab(phone, member);
+  return member;
 }
 
 export function openHabit({ page }, namePrefix) {
