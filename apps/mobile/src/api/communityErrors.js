@@ -5,6 +5,7 @@ export const COMMUNITY_MESSAGES = {
   ID_IN_USE: 'Your earlier version did get posted. Retry to post this one as well.',
   IMAGE_INVALID: 'That photo couldn’t be read. Choose another one.',
   IMAGE_TOO_LARGE: 'That photo is too large. Choose a smaller one.',
+  INTERRUPTED: 'The app closed while this was being sent.',
   MEMBER_NOT_FOUND: 'This member has left Daystone.',
   NOT_POCKET_MEMBER: 'Join this Pocket to read and post in it.',
   POST_NOT_FOUND: 'That post is no longer available.',

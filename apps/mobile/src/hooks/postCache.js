@@ -15,6 +15,14 @@ export function getCommentsKey(postId) {
   return [...POSTS_KEY, 'comments', postId];
 }
 
+/** A request that started before a change would overwrite it, and a failed one never shows it. */
+function refetchUnsettledQueries(queryClient) {
+  queryClient.invalidateQueries({
+    queryKey: POSTS_KEY,
+    predicate: ({ state }) => state.fetchStatus === 'fetching' || state.status === 'error',
+  });
+}
+
 /** Puts a new post at the top of the main feed and of its Pocket's feed. */
 export function addCachedPost(queryClient, post) {
   for (const feedKey of [getFeedKey(), getFeedKey(post.pocket?.id)]) {
@@ -25,6 +33,7 @@ export function addCachedPost(queryClient, post) {
       ),
     );
   }
+  refetchUnsettledQueries(queryClient);
 }
 
 /** Applies `updatePost` to each cached copy of a post. */
@@ -35,10 +44,12 @@ export function updateCachedPost(queryClient, postId, updatePost) {
       posts.map((post) => (post.id === postId ? updatePost(post) : post)),
     ),
   );
+  refetchUnsettledQueries(queryClient);
 }
 
 export function removeCachedPosts(queryClient, shouldRemove) {
   queryClient.setQueriesData({ queryKey: FEEDS_KEY }, (data) =>
     removePageItems(data, shouldRemove),
   );
+  refetchUnsettledQueries(queryClient);
 }

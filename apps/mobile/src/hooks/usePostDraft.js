@@ -35,8 +35,8 @@ export function usePostDraft(pocketId = null) {
     mutationKey,
     async mutationFn() {
       const { id, body, photo } = readDraft();
-      // The id must be on the phone's storage before the server can have the post.
-      await updateDraft({ id });
+      // If the app is killed during the request, the next launch offers Retry with the same id.
+      await updateDraft({ errorCode: 'INTERRUPTED' });
       const upload =
         photo && (await uploadImage(account.api, await photoPicker.buildFormPart(photo)));
       return createPost(account.api, { id, body, pocketId, imageKey: upload?.imageKey });
@@ -56,10 +56,13 @@ export function usePostDraft(pocketId = null) {
     if (queryClient.isMutating({ mutationKey }) === 0) mutate(null, { onSuccess: onPublished });
   }
 
+  const isPublishing = useIsMutating({ mutationKey }) > 0;
+  const errorCode = isPublishing ? null : draft?.errorCode;
+
   return {
     draft,
-    errorMessage: getCommunityErrorMessage(draft?.errorCode && { code: draft.errorCode }),
-    isPublishing: useIsMutating({ mutationKey }) > 0,
+    errorMessage: getCommunityErrorMessage(errorCode && { code: errorCode }),
+    isPublishing,
     setBody: (body) => updateDraft({ body, errorCode: null }),
     setPhoto,
     discardDraft,

@@ -2,30 +2,37 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../styles/layout';
 import { IconButton } from '../common/IconButton';
-import { Text } from '../common/Text';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
 import { Photo } from './Photo';
 
 export function DraftPhoto({ photo, isDisabled, onRemove }) {
   const { photoPicker } = useServices();
   return (
-    <View style={styles.container}>
-      <Photo source={{ uri: photoPicker.getUri(photo) }} size={photo} label="Your photo" />
-      <IconButton
-        label="Remove photo"
-        icon="close"
-        variant="surface"
-        isDisabled={isDisabled}
-        onPress={onRemove}
-        style={styles.removeButton}
+    <ListCard style={styles.card}>
+      <ListRow
+        leading={
+          <View style={styles.thumbnail}>
+            <Photo source={{ uri: photoPicker.getUri(photo) }} size={photo} label="Your photo" />
+          </View>
+        }
+        title="Photo added"
+        subtitle="Its location and camera details aren’t shared."
+        trailing={
+          <IconButton
+            label="Remove photo"
+            icon="close"
+            color="textMuted"
+            isDisabled={isDisabled}
+            onPress={onRemove}
+          />
+        }
       />
-      <Text variant="caption" color="textMuted" align="center">
-        Location and camera details are removed from photos.
-      </Text>
-    </View>
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
-  removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  card: { paddingLeft: spacing.md, paddingRight: spacing.xs },
+  thumbnail: { width: 96 },
 });

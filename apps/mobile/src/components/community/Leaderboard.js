@@ -1,13 +1,14 @@
 import { getPeriodRange } from '@daystone/domain/leaderboard';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLeaderboard } from '../../hooks/useLeaderboard';
 import { useSheet } from '../../hooks/useSheet';
 import { useToday } from '../../hooks/useToday';
 import { radii, spacing } from '../../styles/layout';
+import { createThemedStyles } from '../../styles/theme';
 import { formatDate } from '../../utils/formatDates';
 import { Chip, ChipGroup } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
@@ -37,6 +38,7 @@ const SKELETON = (
 );
 
 function PeriodSelector({ period, onChange }) {
+  const styles = useStyles();
   const today = useToday();
   const { endDate } = getPeriodRange(period, today);
   return (
@@ -74,13 +76,16 @@ function LeaderboardTop({ query, period, onPressEntry }) {
 }
 
 export function Leaderboard({ period, onChangePeriod }) {
+  const styles = useStyles();
   const { userId } = useAccount();
   const isOnline = useIsOnline();
   const query = useLeaderboard(period);
   const memberSheet = useSheet();
-  const bottom = useContentInset() - spacing.sm;
+  const paddingBottom = useContentInset() - spacing.sm;
   const [barHeight, setBarHeight] = useState(0);
   const listedEntries = query.data?.entries.slice(PODIUM_SIZE) ?? [];
+  // A hidden user needs the bar on an empty leaderboard too, because it holds that setting.
+  const isOwnRankShown = query.data?.entries.length > 0 || query.data?.isHidden;
 
   const openMember = (entry) => memberSheet.open(entry.userId);
 
@@ -109,12 +114,12 @@ export function Leaderboard({ period, onChangePeriod }) {
         ListFooterComponent={<View style={{ height: barHeight + spacing.xs }} />}
         onRefresh={() => isOnline && query.refetch()}
       />
-      {query.data && (
-        <View
-          onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
-          style={[styles.ownRank, { bottom }]}
-        >
-          <OwnRankBar leaderboard={query.data} />
+      {isOwnRankShown && (
+        <View style={[styles.ownRank, { paddingBottom }]}>
+          <OwnRankBar
+            leaderboard={query.data}
+            onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+          />
         </View>
       )}
       <MemberSheet sheet={memberSheet} />
@@ -122,8 +127,16 @@ export function Leaderboard({ period, onChangePeriod }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   periods: { marginVertical: -spacing.xs },
   chips: { flexShrink: 1 },
-  ownRank: { position: 'absolute', left: spacing.base, right: spacing.base },
-});
+  ownRank: {
+    position: 'absolute',
+    left: spacing.base,
+    right: spacing.base,
+    bottom: 0,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
+    backgroundColor: colors.background,
+  },
+}));

@@ -37,7 +37,7 @@ function VisibilitySwitch({ isHidden }) {
 }
 
 /** The user's own rank. It opens the setting that hides him. */
-export function OwnRankBar({ leaderboard }) {
+export function OwnRankBar({ leaderboard, onLayout }) {
   const styles = useStyles();
   const { id: userId, displayName } = useAccountState(selectUser);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -49,7 +49,7 @@ export function OwnRankBar({ leaderboard }) {
 
   return (
     <>
-      <Card variant="accent" style={styles.bar}>
+      <Card variant="accent" onLayout={onLayout} style={styles.bar}>
         <LeaderboardRow
           entry={{ ...currentUserEntry, userId, displayName }}
           label={`${summary}, ${status}. Leaderboard settings`}

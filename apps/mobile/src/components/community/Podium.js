@@ -29,7 +29,7 @@ function PodiumEntry({ entry, avatarSize, onPress }) {
   return (
     <Touchable label={formatEntryLabel(entry)} onPress={() => onPress(entry)} style={styles.entry}>
       <Avatar name={entry.displayName} userId={entry.userId} size={avatarSize} />
-      <PodiumText variant="smallStrong" color="onHero" numberOfLines={2} style={styles.name}>
+      <PodiumText variant="smallStrong" color="onHero" numberOfLines={1} style={styles.name}>
         {entry.userId === userId ? 'You' : entry.displayName}
       </PodiumText>
       <PodiumText variant="caption" color="onHeroMuted">

@@ -21,6 +21,7 @@ import { Column, Row } from '../common/Stack';
 import { TextButton } from '../common/TextButton';
 import { TextField } from '../common/TextField';
 import { DraftPhoto } from './DraftPhoto';
+import { PostStarters } from './PostStarters';
 
 const AUTOSAVE_INTERVAL_MS = 1000;
 
@@ -98,7 +99,6 @@ export function PostComposer({ pocketId, pocketName = 'your Pocket', onShowGuide
           limit={TEXT_LIMITS.postBody}
           error={validation.errorMessage}
           onChangeText={changeBody}
-          inputStyle={styles.input}
         />
       </Column>
       {draft?.photo && (
@@ -108,11 +108,11 @@ export function PostComposer({ pocketId, pocketName = 'your Pocket', onShowGuide
           onRemove={() => postDraft.setPhoto(null)}
         />
       )}
+      {body === '' && <PostStarters onSelect={changeBody} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 168 },
   postButton: { flex: 1 },
 });

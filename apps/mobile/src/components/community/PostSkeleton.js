@@ -3,10 +3,12 @@ import { Card } from '../common/Card';
 import { Skeleton, SkeletonGroup } from '../common/Skeleton';
 import { Column, Row } from '../common/Stack';
 
-export function PostSkeleton({ postCount = 4 }) {
+const POST_COUNT = 4;
+
+export function PostSkeleton() {
   return (
     <SkeletonGroup>
-      {Array.from({ length: postCount }, (_, index) => (
+      {Array.from({ length: POST_COUNT }, (_, index) => (
         <Card key={index}>
           <Column gap="md">
             <Row gap="md">

@@ -7,9 +7,7 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { getTextError } from '../../utils/textErrors';
 import { Button } from '../common/Button';
 import { FieldError } from '../common/FieldError';
-import { Icon } from '../common/Icon';
-import { ListCard } from '../common/ListCard';
-import { ListRow } from '../common/ListRow';
+import { OptionList } from '../common/OptionList';
 import { Sheet } from '../common/Sheet';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -24,24 +22,7 @@ const OPTIONS = [
   'Spam or selling',
   'Someone may be at risk',
   OTHER_OPTION,
-];
-
-function ReasonOption({ option, isSelected, onSelect }) {
-  const indicator = isSelected ? (
-    <Icon name="checkmark-circle" color="accentText" size={24} />
-  ) : (
-    <Icon name="ellipse-outline" color="controlOutline" size={24} />
-  );
-  return (
-    <ListRow
-      role="radio"
-      aria-checked={isSelected}
-      title={option}
-      trailing={indicator}
-      onPress={() => onSelect(option)}
-    />
-  );
-}
+].map((title) => ({ value: title, title }));
 
 function ReportForm({ content, onSent }) {
   const reportContent = useReportContent();
@@ -73,16 +54,7 @@ function ReportForm({ content, onSent }) {
           />
         </Column>
       ) : (
-        <ListCard>
-          {OPTIONS.map((option) => (
-            <ReasonOption
-              key={option}
-              option={option}
-              isSelected={option === selectedOption}
-              onSelect={setSelectedOption}
-            />
-          ))}
-        </ListCard>
+        <OptionList options={OPTIONS} value={selectedOption} onSelect={setSelectedOption} />
       )}
       <FieldError message={getCommunityErrorMessage(error)} />
       <Button

@@ -20,6 +20,6 @@ export function formatRankStatus({ currentUserEntry, xpBehind, isHidden, isSuspe
   if (currentUserEntry.rank === 1) return 'You’re in the lead';
 
   const precedingRank = formatRank(currentUserEntry.rank - 1);
-  if (xpBehind === 0) return `Level on XP with ${precedingRank}`;
+  if (xpBehind === 0) return `Same XP as ${precedingRank}`;
   return `${formatNumber(xpBehind)} XP behind ${precedingRank}`;
 }

@@ -1,17 +1,19 @@
+import { CachedDataBanner } from '../../components/common/CachedDataBanner';
 import { FloatingButton } from '../../components/common/FloatingButton';
 import { IconButton } from '../../components/common/IconButton';
-import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Column } from '../../components/common/Stack';
 import { TabHeader } from '../../components/common/TabHeader';
 import { Leaderboard } from '../../components/community/Leaderboard';
 import { PostFeed } from '../../components/community/PostFeed';
+import { PocketList } from '../../components/pockets/PocketList';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 const SECTIONS = [
   { value: 'feed', label: 'Feed' },
   { value: 'leaderboards', label: 'Leaderboards' },
+  { value: 'pockets', label: 'Pockets' },
 ];
 
 export function CommunityScreen({ navigation, route }) {
@@ -39,7 +41,7 @@ export function CommunityScreen({ navigation, route }) {
         value={section}
         onChange={(value) => navigation.setParams({ section: value })}
       />
-      <OfflineBanner message="Offline. Showing what was last loaded." />
+      <CachedDataBanner />
     </Column>
   );
   const postButton = (
@@ -60,6 +62,7 @@ export function CommunityScreen({ navigation, route }) {
           onChangePeriod={(value) => navigation.setParams({ period: value })}
         />
       )}
+      {section === 'pockets' && <PocketList />}
     </Screen>
   );
 }

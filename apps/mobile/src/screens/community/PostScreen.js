@@ -1,10 +1,9 @@
 import { useRef } from 'react';
-import { EmptyState } from '../../components/common/EmptyState';
+import { DetailScreen, getExistingResource } from '../../components/common/DetailScreen';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { OfflineBanner } from '../../components/common/OfflineBanner';
 import { PagedList } from '../../components/common/PagedList';
-import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SectionHeader } from '../../components/common/SectionHeader';
@@ -14,7 +13,6 @@ import { CommentComposer } from '../../components/community/CommentComposer';
 import { CommentRow } from '../../components/community/CommentRow';
 import { ContentActionsProvider } from '../../components/community/ContentActions';
 import { FullPostCard } from '../../components/community/PostCard';
-import { PostSkeleton } from '../../components/community/PostSkeleton';
 import { useComments } from '../../hooks/useComments';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePost } from '../../hooks/usePosts';
@@ -26,6 +24,12 @@ const HEADER = (
   </>
 );
 
+const NOT_FOUND_STATE = {
+  icon: 'chatbubble-ellipses-outline',
+  title: 'This post isn’t available',
+  message: 'It may have been deleted or hidden.',
+};
+
 export function PostScreen({ navigation, route }) {
   const { postId } = route.params;
   const isOnline = useIsOnline();
@@ -34,25 +38,8 @@ export function PostScreen({ navigation, route }) {
   const listRef = useRef(null);
   const inputRef = useRef(null);
 
-  if (postQuery.error?.code === 'POST_NOT_FOUND') {
-    return (
-      <Screen header={HEADER}>
-        <EmptyState
-          icon="chatbubble-ellipses-outline"
-          title="This post isn’t available"
-          message="It may have been deleted or hidden."
-          action={{ label: 'Back to the feed', onPress: navigation.goBack }}
-        />
-      </Screen>
-    );
-  }
-  if (!postQuery.data) {
-    return (
-      <Screen header={HEADER}>
-        <QueryFallback query={postQuery} skeleton={<PostSkeleton postCount={1} />} />
-      </Screen>
-    );
-  }
+  const post = getExistingResource(postQuery);
+  if (!post) return <DetailScreen title="Post" query={postQuery} notFoundState={NOT_FOUND_STATE} />;
 
   const composer = (
     <CommentComposer
@@ -78,10 +65,7 @@ export function PostScreen({ navigation, route }) {
           ItemSeparatorComponent={null}
           ListHeaderComponent={
             <>
-              <FullPostCard
-                post={postQuery.data}
-                onPressComments={() => inputRef.current.focus()}
-              />
+              <FullPostCard post={post} onPressComments={() => inputRef.current.focus()} />
               <SectionHeader title="Comments" />
             </>
           }
