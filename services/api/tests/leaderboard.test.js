@@ -96,6 +96,14 @@ test('reports the XP to the next rank up', async () => {
   assert.equal((await fetchLeaderboard(member)).xpBehind, 20);
 });
 
+test('reports 0 XP to the next rank up in a tie', async () => {
+  await createRankedMember('Ben', 3);
+  await createRankedMember('Carl', 1);
+  const member = await createRankedMember('Arun', 1);
+
+  assert.equal((await fetchLeaderboard(member)).xpBehind, 0);
+});
+
 test('reports the rank of a member outside the top 50', async () => {
   await Promise.all(Array.from({ length: 51 }, () => createRankedMember('Ben', 1)));
   const member = await createRankedMember('Arun', 1);

@@ -1,17 +1,19 @@
-// The predicate of the subquery matches the partial index users_unranked.
-const RANKED_SCORES = `
+const PERIOD_SCORES = `
   select user_id, xp, reached_at from leaderboard_scores
-  where period = :period and period_start = :startDate and xp > 0
-    and user_id not in (
-      select id from users where hidden_from_leaderboards or suspended_at is not null)`;
+  where period = :period and period_start = :startDate`;
+
+// The condition matches the partial index users_unranked.
+const UNRANKED_USER_IDS =
+  'select id from users where hidden_from_leaderboards or suspended_at is not null';
+
+const RANKED_SCORES = `${PERIOD_SCORES} and xp > 0 and user_id not in (${UNRANKED_USER_IDS})`;
 
 /** Lists the first `limit` scores. Equal scores are ordered by reach time, then by user id. */
 export async function listTopScores(db, { period, startDate, limit }) {
   const { rows } = await db.raw(
-    `select user_id, display_name, xp
-     from (${RANKED_SCORES} order by xp desc, reached_at, user_id limit :limit) as scores
-     join users on users.id = scores.user_id
-     order by xp desc, reached_at, user_id`,
+    `select user_id, xp, (select display_name from users where id = user_id)
+     from (${RANKED_SCORES}) as scores
+     order by xp desc, reached_at, user_id limit :limit`,
     { period, startDate, limit },
   );
   return rows;
@@ -20,18 +22,25 @@ export async function listTopScores(db, { period, startDate, limit }) {
 /**
  * Returns `{ xp, rank, precedingXp }`, or undefined when the user is not ranked. `precedingXp` is the
  * score one rank higher, or null at rank 1.
+ *
+ * Thousands of scores can be higher. Counting them all and subtracting the few unranked ones is a
+ * plain index range scan, which is much faster than filtering each row.
  */
 export async function findRanking(db, { period, startDate, userId }) {
   const { rows } = await db.raw(
-    `select own.xp, higher.score_count + 1 as rank, higher.preceding_xp
-     from (${RANKED_SCORES} and user_id = :userId) as own,
-       lateral (
-         select count(*) as score_count, min(xp) as preceding_xp
-         from (${RANKED_SCORES}) as other
-         where other.xp >= own.xp
-           and (other.xp > own.xp
-                or (other.reached_at, other.user_id) < (own.reached_at, own.user_id))
-       ) as higher`,
+    `with scores as not materialized (${PERIOD_SCORES}),
+          ranked as not materialized (${RANKED_SCORES})
+     select own.xp,
+       1 + tied.count
+         + (select count(*) from scores where xp > own.xp)
+         - (select count(*) from scores
+            where xp > own.xp and user_id = any(array(${UNRANKED_USER_IDS}))) as rank,
+       case when tied.count > 0 then own.xp
+            else (select xp from ranked where xp > own.xp order by xp limit 1) end as preceding_xp
+     from ranked as own,
+       lateral (select count(*) from ranked
+                where xp = own.xp and (reached_at, user_id) < (own.reached_at, own.user_id)) as tied
+     where own.user_id = :userId`,
     { period, startDate, userId },
   );
   return rows[0];
