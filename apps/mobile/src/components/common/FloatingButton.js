@@ -13,9 +13,9 @@ export function FloatingButton({ label, icon = 'add', isDisabled = false, onPres
       label={label}
       isDisabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, isDisabled && styles.disabled]}
+      style={styles.button}
     >
-      <Gradient variant="accent" style={styles.face}>
+      <Gradient variant="accent" style={[styles.face, isDisabled && styles.disabled]}>
         <Icon name={icon} color="onAccent" size={22} />
         <Text variant="bodyStrong" color="onAccent">
           {label}
@@ -26,7 +26,11 @@ export function FloatingButton({ label, icon = 'add', isDisabled = false, onPres
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: { borderRadius: radii.pill, boxShadow: `0 6px 16px ${colors.shadowStrong}` },
+  button: {
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+    boxShadow: `0 6px 16px ${colors.shadowStrong}`,
+  },
   face: {
     minHeight: sizes.button,
     borderRadius: radii.pill,
