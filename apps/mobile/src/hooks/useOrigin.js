@@ -12,7 +12,8 @@ function chooseOrigin(position, { homeLat, homeLng }) {
 
 /**
  * Returns the `origin` that distances are measured from: the phone's position, else the user's home
- * area, else null. With `shouldRequestPosition`, mounting may show the location prompt.
+ * area, else null. With `shouldRequestPosition`, mounting may show the location prompt. Offline,
+ * the last position is kept, so that the lists that were cached for it still show.
  */
 export function useOrigin({ shouldRequestPosition = false } = {}) {
   const { location } = useServices();
@@ -26,7 +27,7 @@ export function useOrigin({ shouldRequestPosition = false } = {}) {
     queryFn: () => location.requestPosition(),
     enabled: shouldRequestPosition,
     staleTime: POSITION_LIFETIME_MS,
-    networkMode: 'always',
+    refetchOnReconnect: false,
     refetchOnWindowFocus: false,
     retry: false,
   });

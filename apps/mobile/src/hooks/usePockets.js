@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getErrorMessage } from '../api/errorMessages';
 import { getPocket, joinPocket, leavePocket, listPockets } from '../api/pockets';
 import { findListedItem } from '../utils/findListedItem';
+import { POSTS_KEY } from './postCache';
 import { useAccount } from './useAccount';
 import { usePagedQuery } from './usePagedQuery';
 import { useServices } from './useServices';
@@ -44,7 +45,7 @@ export function useMembershipMutation(pocketId) {
       if (pocket.isMember) haptics.playSuccess();
       queryClient.setQueryData(['pockets', 'detail', pocket.id], pocket);
       queryClient.invalidateQueries({ queryKey: ['meetups', 'next'] });
-      queryClient.invalidateQueries({ queryKey: ['posts'] });
+      queryClient.invalidateQueries({ queryKey: POSTS_KEY });
     },
     onError: (error) => snackbar.show({ text: getErrorMessage(error, MEMBERSHIP_MESSAGES) }),
     onSettled: () => queryClient.invalidateQueries({ queryKey: ['pockets'] }),

@@ -1,5 +1,6 @@
 import { foldText, normalizeLine } from '@daystone/domain/text';
 import timeZones from '@vvo/tzdb/raw-time-zones.json';
+import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { OptionList } from '../common/OptionList';
 import { SearchField } from '../common/SearchField';
@@ -16,7 +17,10 @@ function searchTimeZones(query, selectedTimeZone) {
   const matches = timeZones.filter(({ alternativeName, countryName, mainCities, group }) =>
     foldText([alternativeName, countryName, ...mainCities, ...group].join('\n')).includes(term),
   );
-  return matches.slice(0, MAX_RESULT_COUNT);
+  const [countryMatches, otherMatches] = partition(matches, ({ countryName }) =>
+    foldText(countryName).startsWith(term),
+  );
+  return [...countryMatches, ...otherMatches].slice(0, MAX_RESULT_COUNT);
 }
 
 export function TimeZoneSheet({ timeZone, isVisible, onSelect, onClose }) {

@@ -14,12 +14,12 @@ const LOCK_SIZE = 30;
 
 // These sizes are fractions of the cover's width.
 const TEXT_WIDTH = 0.8;
-const TITLE_AREA = 0.36;
+const TITLE_AREA = 0.38;
 const TITLE_SIZE_RANGE = [0.07, 0.128];
 const AUTHOR_SIZE = 0.07;
 
-/** The width of an average title character, as a fraction of the font size. */
-const CHARACTER_WIDTH = 0.56;
+/** The average character width of a wide word, as a fraction of the font size. */
+const CHARACTER_WIDTH = 0.61;
 
 /** Returns the largest size at which the title fits its area and no word has to break. */
 function calculateTitleSize(title) {

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../styles/layout';
 import { formatNumber } from '../../utils/formatNumbers';
-import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -10,6 +9,7 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { MemberAvatar } from '../community/MemberAvatar';
 import { formatAttendance, formatAvailability } from './meetupDisplay';
 
 function AttendeePreview({ meetup: { id, attendeeCount, attendeePreview } }) {
@@ -25,7 +25,7 @@ function AttendeePreview({ meetup: { id, attendeeCount, attendeePreview } }) {
     >
       <Row gap="xs">
         {attendeePreview.map((attendee) => (
-          <Avatar key={attendee.id} name={attendee.displayName} userId={attendee.id} size={36} />
+          <MemberAvatar key={attendee.id} member={attendee} size={36} />
         ))}
       </Row>
       <Text variant="small" color="textMuted" style={styles.remainder}>

@@ -22,7 +22,7 @@ const SCENES = [
     nearRidge: 'M0 106L72 126L176 130L268 104L340 122',
   },
   {
-    sun: { cx: 134, cy: 52 },
+    sun: { cx: 140, cy: 64 },
     farRidge: 'M0 112L58 86L132 108L214 46L262 80L290 68L340 100',
     nearRidge: 'M0 132L112 112L196 128L282 106L340 118',
   },

@@ -28,7 +28,7 @@ export function LandscapeHero({ seed, overline, title, isCompact = false, childr
 
 const styles = StyleSheet.create({
   card: { padding: spacing.sm, gap: 0 },
-  artwork: { ...roundCorners(radii.hero - spacing.sm), height: 150 },
-  compactArtwork: { height: 128 },
+  artwork: { ...roundCorners(radii.hero - spacing.sm), aspectRatio: 340 / 150 },
+  compactArtwork: { aspectRatio: 340 / 130 },
   body: { padding: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { radii, roundCorners, spacing } from '../../styles/layout';
-import { createThemedStyles } from '../../styles/theme';
+import { ColorSchemeContext, createThemedStyles } from '../../styles/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 import { formatDate } from '../../utils/formatDates';
 import { Badge } from '../common/Badge';
@@ -108,7 +108,10 @@ export function FeaturedMeetupCard({ meetup, note, onPress }) {
         <Text variant="small" color="onHeroMuted" numberOfLines={2}>
           {joinDetails(formatStart(meetup), meetup.venueName)}
         </Text>
-        <CardFooter meetup={meetup} note={note} color="onHeroMuted" />
+        {/* The dark theme's badge has the colour of the hero. */}
+        <ColorSchemeContext value="light">
+          <CardFooter meetup={meetup} note={note} color="onHeroMuted" />
+        </ColorSchemeContext>
       </LandscapeHero>
     </Touchable>
   );

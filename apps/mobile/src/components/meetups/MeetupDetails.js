@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useOpenDirections } from '../../hooks/useOpenDirections';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useToday } from '../../hooks/useToday';
@@ -56,7 +57,7 @@ export function MeetupDetails({ meetup }) {
         <ListRow
           icon="location-outline"
           title={meetup.venueName}
-          subtitle={joinDetails(meetup.venueAddress, formatVenueDistance(meetup, origin))}
+          subtitle={compact([meetup.venueAddress, formatVenueDistance(meetup, origin)]).join('\n')}
           trailing={
             !isCancelled && (
               <TextButton label="Directions" isCompact onPress={() => openDirections(meetup)} />

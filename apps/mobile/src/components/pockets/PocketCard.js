@@ -8,8 +8,8 @@ import { Touchable } from '../common/Touchable';
 import { Landscape } from '../meetups/Landscape';
 import { joinDetails } from '../meetups/meetupDisplay';
 
-/** `trailing` sits beside the pressable area, so it may be a control of its own. */
-export function PocketCard({ pocket, locationText, trailing, onPress }) {
+/** `trailing` ends the pressable area. `action` is a separate control beside it. */
+export function PocketCard({ pocket, locationText, trailing, action, onPress }) {
   const { id, name, memberCount, upcomingMeetupCount } = pocket;
   const activityText = joinDetails(
     formatCount(memberCount, 'member'),
@@ -33,8 +33,9 @@ export function PocketCard({ pocket, locationText, trailing, onPress }) {
             {activityText}
           </Text>
         </Column>
+        {trailing}
       </Touchable>
-      {trailing}
+      {action}
     </Card>
   );
 }

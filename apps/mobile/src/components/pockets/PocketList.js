@@ -30,7 +30,8 @@ function NearbyPocketCard({ pocket }) {
     <PocketCard
       pocket={pocket}
       locationText={distanceKm === null ? city : formatDistance(distanceKm)}
-      trailing={isMember ? <Badge label="Joined" isMuted /> : joinButton}
+      trailing={isMember && <Badge label="Joined" isMuted />}
+      action={!isMember && joinButton}
       onPress={() => navigation.navigate('Pocket', { pocketId: id })}
     />
   );

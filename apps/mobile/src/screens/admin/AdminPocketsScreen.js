@@ -1,5 +1,6 @@
 import { AdminListScreen } from '../../components/admin/AdminListScreen';
 import { EmptyState } from '../../components/common/EmptyState';
+import { Icon } from '../../components/common/Icon';
 import { PocketCard } from '../../components/pockets/PocketCard';
 import { useAdminPockets } from '../../hooks/useAdmin';
 
@@ -9,6 +10,7 @@ export function AdminPocketsScreen({ navigation }) {
       <PocketCard
         pocket={pocket}
         locationText={`${pocket.radiusKm} km around ${pocket.city}`}
+        trailing={<Icon name="chevron-forward" color="textMuted" size={18} />}
         onPress={() => navigation.navigate('PocketEditor', { pocket })}
       />
     );

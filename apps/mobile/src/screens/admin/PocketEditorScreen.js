@@ -101,7 +101,7 @@ export function PocketEditorScreen({ route }) {
         <FormTextField
           name="name"
           label="Name"
-          placeholder="Leeds Pocket"
+          placeholder="What members will call it"
           limit={POCKET_NAME_LIMIT}
           requiredMessage="Give it a name."
           autoCapitalize="words"

@@ -15,12 +15,43 @@ import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../styles/layout';
 
 const COVER_WIDTH = 180;
-const LOCKED_MESSAGE = 'Premium opens our notes on this one, its link and the rest of the Library.';
 const NOT_FOUND_STATE = {
   icon: 'library-outline',
   title: 'No longer in the Library',
   message: 'There’s plenty more on the shelves.',
 };
+
+function LockedCard() {
+  return (
+    <Card variant="hero">
+      <Text variant="overline" color="accent">
+        Part of Premium
+      </Text>
+      <Text role="heading" variant="heading" color="onHero">
+        Open every shelf
+      </Text>
+      <Text color="onHeroMuted">
+        Premium gives you our notes on this one, where to find it, and the rest of the Library.
+      </Text>
+    </Card>
+  );
+}
+
+function DescriptionCard({ item }) {
+  return (
+    <Card>
+      <Text role="heading" variant="overline" color="accentText">
+        Why it’s here
+      </Text>
+      <Text>{item.description}</Text>
+      <Row isWrapping style={styles.badges}>
+        <Badge label={capitalize(item.topic)} />
+        <Badge label={formatItemCaption(item)} isMuted />
+        {item.isbn && <Badge label={`ISBN ${item.isbn}`} isMuted />}
+      </Row>
+    </Card>
+  );
+}
 
 function ItemDetails({ item }) {
   return (
@@ -35,22 +66,8 @@ function ItemDetails({ item }) {
             {formatAuthors(item)}
           </Text>
         </Column>
-        <Row justify="center" isWrapping>
-          <Badge label={capitalize(item.topic)} />
-          <Badge label={formatItemCaption(item)} />
-        </Row>
       </Column>
-      <Card>
-        <Text role="heading" variant="overline" color="accentText">
-          {item.isLocked ? 'Part of Premium' : 'Why it’s here'}
-        </Text>
-        <Text>{item.isLocked ? LOCKED_MESSAGE : item.description}</Text>
-        {item.isbn && (
-          <Text selectable variant="caption" color="textMuted">
-            ISBN {item.isbn}
-          </Text>
-        )}
-      </Card>
+      {item.isLocked ? <LockedCard /> : <DescriptionCard item={item} />}
     </>
   );
 }
@@ -101,5 +118,6 @@ export function LibraryItemScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  badges: { marginTop: spacing.xs },
   summary: { paddingVertical: spacing.sm },
 });

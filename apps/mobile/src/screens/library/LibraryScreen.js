@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { CachedDataBanner } from '../../components/common/CachedDataBanner';
 import { PagedList } from '../../components/common/PagedList';
@@ -34,6 +34,11 @@ export function LibraryScreen() {
   const [topic, setTopic] = useState(null);
   const { search, fieldProps, clearSearch } = useLibrarySearch();
   const pagedQuery = useLibraryItems({ search, topic });
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [search, topic]);
 
   function clearFilters() {
     clearSearch();
@@ -52,8 +57,7 @@ export function LibraryScreen() {
   return (
     <Screen header={header} isScrollable={false}>
       <PagedList
-        // A new key returns the grid to the top when the filter changes.
-        key={`${topic}/${search}`}
+        ref={listRef}
         pagedQuery={pagedQuery}
         numColumns={2}
         renderItem={({ item, index }) => <LibraryTile item={item} index={index} />}

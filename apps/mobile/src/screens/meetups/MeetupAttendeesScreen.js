@@ -1,30 +1,53 @@
-import { Avatar } from '../../components/common/Avatar';
 import { Badge } from '../../components/common/Badge';
-import { EmptyState } from '../../components/common/EmptyState';
-import { ListCard } from '../../components/common/ListCard';
-import { ListRow } from '../../components/common/ListRow';
 import { CachedDataBanner } from '../../components/common/CachedDataBanner';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ListRow } from '../../components/common/ListRow';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { Column } from '../../components/common/Stack';
+import { Text } from '../../components/common/Text';
+import { CardListItem } from '../../components/community/CardListItem';
+import { MemberAvatar } from '../../components/community/MemberAvatar';
+import { MemberSheet } from '../../components/community/MemberSheet';
+import { formatAttendance, formatStart, joinDetails } from '../../components/meetups/meetupDisplay';
 import { useAccount } from '../../hooks/useAccount';
-import { useAttendees } from '../../hooks/useMeetups';
+import { useAttendees, useMeetup } from '../../hooks/useMeetups';
+import { useSheet } from '../../hooks/useSheet';
 
-function AttendeeRow({ attendee: { id, displayName } }) {
-  const isCurrentUser = id === useAccount().userId;
+function MeetupHeading({ meetup }) {
   return (
-    <ListCard>
-      <ListRow
-        leading={<Avatar name={displayName} userId={id} />}
-        title={displayName}
-        trailing={isCurrentUser && <Badge label="You" />}
-      />
-    </ListCard>
+    <Column gap="xs">
+      <Text role="heading" variant="heading">
+        {meetup.title}
+      </Text>
+      <Text variant="small" color="textMuted">
+        {joinDetails(formatStart(meetup), formatAttendance(meetup))}
+      </Text>
+    </Column>
   );
 }
 
 export function MeetupAttendeesScreen({ route }) {
+  const { userId } = useAccount();
+  const meetup = useMeetup(route.params.meetupId).data;
   const pagedQuery = useAttendees(route.params.meetupId);
+  const memberSheet = useSheet();
+  const lastAttendee = pagedQuery.items?.at(-1);
+
+  function renderAttendee({ item: attendee, index }) {
+    return (
+      <CardListItem isFirst={index === 0} isLast={attendee === lastAttendee}>
+        <ListRow
+          leading={<MemberAvatar member={attendee} />}
+          title={attendee.displayName}
+          trailing={attendee.id === userId && <Badge label="You" />}
+          onPress={() => memberSheet.open(attendee.id)}
+        />
+      </CardListItem>
+    );
+  }
+
   const header = (
     <>
       <ScreenHeader title="Who’s going" />
@@ -36,7 +59,9 @@ export function MeetupAttendeesScreen({ route }) {
     <Screen header={header} isScrollable={false}>
       <PagedList
         pagedQuery={pagedQuery}
-        renderItem={({ item }) => <AttendeeRow attendee={item} />}
+        renderItem={renderAttendee}
+        ItemSeparatorComponent={null}
+        ListHeaderComponent={meetup && <MeetupHeading meetup={meetup} />}
         emptyState={
           <EmptyState
             icon="people-outline"
@@ -45,6 +70,7 @@ export function MeetupAttendeesScreen({ route }) {
           />
         }
       />
+      <MemberSheet sheet={memberSheet} />
     </Screen>
   );
 }
