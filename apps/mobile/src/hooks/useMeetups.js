@@ -44,7 +44,7 @@ export function useMeetup(meetupId) {
     const nextMeetup = queryClient.getQueryData(nextMeetupKey)?.meetup;
     const meetup =
       nextMeetup?.id === meetupId ? nextMeetup : findListedItem(queryClient, ['meetups'], meetupId);
-    return meetup && { ...meetup, attendeePreview: [], isDeletable: false };
+    return meetup && { ...meetup, attendeePreview: [] };
   }
 
   return useQuery({

@@ -2,6 +2,9 @@ import { Icon } from './Icon';
 import { ListCard } from './ListCard';
 import { ListRow } from './ListRow';
 
+const SELECTED_ICON = <Icon name="checkmark-circle" color="accentText" size={24} />;
+const UNSELECTED_ICON = <Icon name="ellipse-outline" color="controlOutline" size={24} />;
+
 /** A card of radio rows. `options` are `{ value, title, subtitle? }`. */
 export function OptionList({ options, value, onSelect }) {
   return (
@@ -15,7 +18,7 @@ export function OptionList({ options, value, onSelect }) {
             aria-checked={isSelected}
             title={option.title}
             subtitle={option.subtitle}
-            trailing={isSelected && <Icon name="checkmark-circle" color="accentText" size={24} />}
+            trailing={isSelected ? SELECTED_ICON : UNSELECTED_ICON}
             onPress={() => onSelect(option.value)}
           />
         );

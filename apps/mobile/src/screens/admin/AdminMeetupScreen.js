@@ -62,7 +62,10 @@ export function AdminMeetupScreen({ navigation, route }) {
     <MeetupLayout
       query={query}
       action={editButton}
-      footer={meetup && <RemovalControl meetup={meetup} onDeleted={navigation.goBack} />}
+      footer={
+        meetup &&
+        !query.isPlaceholderData && <RemovalControl meetup={meetup} onDeleted={navigation.goBack} />
+      }
     />
   );
 }
