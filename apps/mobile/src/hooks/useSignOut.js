@@ -1,4 +1,5 @@
 import { withTimeout } from 'es-toolkit';
+import { selectIdentityDraftCount } from '../store/identity';
 import { selectLocalDraftCount } from '../store/journalDrafts';
 import { formatCount } from '../utils/formatNumbers';
 import { useAccount } from './useAccount';
@@ -9,7 +10,8 @@ import { useSubmit } from './useSubmit';
 const FINAL_SYNC_TIMEOUT_MS = 8000;
 
 function buildConfirmation(state) {
-  const unsyncedCount = state.pendingCount + selectLocalDraftCount(state);
+  const unsyncedCount =
+    state.pendingCount + selectLocalDraftCount(state) + selectIdentityDraftCount(state);
   if (unsyncedCount === 0) {
     return {
       title: 'Sign out?',
@@ -17,7 +19,7 @@ function buildConfirmation(state) {
       confirmLabel: 'Sign out',
     };
   }
-  const remedy = state.pendingCount > 0 ? 'Get online first' : 'Finish your journal drafts first';
+  const remedy = state.pendingCount > 0 ? 'Get online first' : 'Finish your drafts first';
   return {
     title: `${formatCount(unsyncedCount, 'change')} not synced yet`,
     message: `Signing out now loses what hasn’t synced. ${remedy} to keep it.`,

@@ -73,8 +73,7 @@ export function createSessionStore(services) {
       /** Clears the user's data from the phone, pending mutations included. */
       async signOut() {
         const { account } = get();
-        await endSession(account);
-        await clearAccountData(services, account);
+        await Promise.all([endSession(account), clearAccountData(services, account)]);
         // Without a connection, the discarded token is left to expire.
         Promise.allSettled([revokeSession(account.api)]);
       },
@@ -83,8 +82,7 @@ export function createSessionStore(services) {
       async deleteAccount({ shouldDeletePosts }) {
         const { account } = get();
         const deletion = await deleteAccount(account.api, { shouldDeletePosts });
-        await endSession(account, { deletion });
-        await clearAccountData(services, account);
+        await Promise.all([endSession(account, { deletion }), clearAccountData(services, account)]);
       },
     };
   });

@@ -5,7 +5,7 @@ import { respondWithError } from '../support/httpAdapter';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { buildUserRecord, USER_ID } from '../support/records';
 import { getCurrentRoute, launchApp, pressButton, renderApp } from '../support/renderApp';
-import { respondWithRecords } from '../support/syncRoute';
+import { respondWithRecords } from '../support/syncResponse';
 
 /** Launches as a user without a chapter. The mocked onboarding route always fails. */
 async function renderOnboarding(screenName) {

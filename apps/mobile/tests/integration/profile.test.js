@@ -9,7 +9,7 @@ import {
   pressButton,
   renderApp,
 } from '../support/renderApp';
-import { respondWithRecords } from '../support/syncRoute';
+import { respondWithRecords } from '../support/syncResponse';
 
 async function renderWithPendingCheck(screenName, routes) {
   const services = await renderApp({ records: [buildHabitRecord()], routes });
@@ -132,6 +132,23 @@ describe('signing out', () => {
     expect(listUserKeys(services)).toEqual([]);
   });
 
+  test('clears the user’s data even when reminders cannot be cancelled', async () => {
+    const services = await renderApp({ screen: 'Profile' });
+    services.notifications.cancelAll.mockRejectedValue(new Error('cancelAll failed'));
+
+    await pressButton('Sign out');
+
+    expect(listUserKeys(services)).toEqual([]);
+  });
+
+  test('removes exported files', async () => {
+    const { sharing } = await renderApp({ screen: 'Profile' });
+
+    await pressButton('Sign out');
+
+    expect(sharing.clearFiles).toHaveBeenCalledTimes(1);
+  });
+
   test('warns of changes that cannot be synced', async () => {
     const { dialogs } = await renderWithPendingCheck('Profile');
 
@@ -165,6 +182,16 @@ describe('deleting the account', () => {
     await pressButton('Delete my account');
 
     expect(deleteRoute).not.toHaveBeenCalled();
+  });
+
+  test('links to the store that keeps billing', async () => {
+    const { services } = await renderDeletion();
+
+    await userEvent.press(screen.getByRole('link', { name: /Billing continues/ }));
+
+    expect(services.links.openExternalUrl).toHaveBeenCalledWith(
+      'https://apps.apple.com/account/subscriptions',
+    );
   });
 
   test('sends the choice to delete posts', async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { respondWithError } from '../support/httpAdapter';
 import { buildChapterRecord, buildUserRecord } from '../support/records';
 import { advanceTime, getCurrentRoute, pressButton, renderApp } from '../support/renderApp';
-import { respondWithRecords } from '../support/syncRoute';
+import { respondWithRecords } from '../support/syncResponse';
 
 const SESSION = { token: 'token-1', user: buildUserRecord().data };
 const NEW_USER_RECORD = buildUserRecord({ displayName: null });

@@ -1,6 +1,6 @@
 import { calculateChapterEndDate, CHAPTER_LENGTH_DAYS } from '@daystone/domain/chapters';
 import { TEXT_LIMITS } from '@daystone/domain/limits';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { StepHeading } from '../../components/auth/StepHeading';
 import { Button } from '../../components/common/Button';
 import { Column } from '../../components/common/Stack';
@@ -22,7 +22,9 @@ export function OnboardingIntentionScreen({ navigation }) {
   );
 
   function openNextStep() {
-    if (validateText()) navigation.navigate('OnboardingHabits');
+    if (!validateText()) return;
+    Keyboard.dismiss();
+    navigation.navigate('OnboardingHabits');
   }
 
   return (

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { StepHeading } from '../../components/auth/StepHeading';
 import { Button } from '../../components/common/Button';
 import { Logo } from '../../components/common/Logo';
@@ -14,7 +15,9 @@ export function OnboardingNameScreen({ navigation }) {
   const { signOut, isSigningOut } = useSignOut();
 
   function openNextStep() {
-    if (validateText()) navigation.navigate('OnboardingHomeArea');
+    if (!validateText()) return;
+    Keyboard.dismiss();
+    navigation.navigate('OnboardingHomeArea');
   }
 
   return (

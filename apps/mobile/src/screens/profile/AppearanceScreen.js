@@ -1,8 +1,10 @@
 import { Card } from '../../components/common/Card';
+import { ListCard } from '../../components/common/ListCard';
+import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { SectionHeader } from '../../components/common/SectionHeader';
 import { Row } from '../../components/common/Stack';
-import { Text } from '../../components/common/Text';
 import { AppearanceOption } from '../../components/profile/AppearanceOption';
 import { usePreferences } from '../../hooks/usePreferences';
 
@@ -30,10 +32,24 @@ export function AppearanceScreen() {
           ))}
         </Row>
       </Card>
-      <Text variant="caption" color="textMuted" align="center">
-        Automatic follows your phone’s light or dark setting. Text size and motion always follow
-        your phone.
-      </Text>
+      <SectionHeader title="Set by your phone" />
+      <ListCard>
+        <ListRow
+          icon="contrast-outline"
+          title="Automatic theme"
+          subtitle="Turns light or dark when your phone does."
+        />
+        <ListRow
+          icon="text-outline"
+          title="Text size"
+          subtitle="Grows with your phone’s text size."
+        />
+        <ListRow
+          icon="pulse-outline"
+          title="Motion"
+          subtitle="Stops when your phone reduces motion."
+        />
+      </ListCard>
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ export function ChangeEmailCodeScreen({ navigation, route }) {
   async function verifyCode({ email, code }) {
     await changeEmail({ email, code });
     snackbar.show({ text: `You now sign in with ${email}.` });
-    navigation.popTo('EditProfile');
+    if (navigation.isFocused()) navigation.popTo('EditProfile');
   }
 
   return (

@@ -35,7 +35,7 @@ export function ExportDataScreen() {
       <SettingsHero
         icon="download"
         title="It’s all yours"
-        message="Take everything with you in one JSON file. Anyone who has the file can read it, so keep it somewhere private."
+        message="Everything but your photos, in one JSON file. Anyone who has the file can read it, so keep it somewhere private."
       />
       <SectionHeader title="What’s inside" />
       <ListCard>

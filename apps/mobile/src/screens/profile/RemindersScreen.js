@@ -15,7 +15,7 @@ export function RemindersScreen() {
       <SectionHeader title="Habits" />
       <HabitReminderList />
       <Text variant="caption" color="textMuted" align="center">
-        Once it’s done for the day, we stay quiet.
+        You’re never reminded of what you’ve already done.
       </Text>
     </Screen>
   );
