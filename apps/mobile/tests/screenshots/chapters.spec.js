@@ -13,7 +13,7 @@ test('chapters on day 34', async ({ phone, page }) => {
   await captureScreen(page, 'chapters');
   await captureScreen(page, 'chapters-end', { scrollFraction: 1 });
   await phone.pressButton('Chapter 2 day by day');
-  await page.getByRole('radio', { name: 'Day 31,' }).click();
+  await page.getByRole('radio', { name: 'Day 28,' }).click();
   await captureScreen(page, 'chapter-days');
   await captureScreen(page, 'chapter-days-end', { scrollFraction: 1 });
   await phone.setOffline(true);

@@ -5,15 +5,12 @@ import {
 } from '@daystone/domain/habitHistory';
 import { useHabitChecks } from '../../../hooks/useHabitChecks';
 import { useToday } from '../../../hooks/useToday';
-import { useTheme } from '../../../styles/theme';
 import { formatWeekday } from '../../../utils/formatDates';
-import { formatPercent, selectNoun } from '../../../utils/formatNumbers';
-import { BarChart } from '../../common/BarChart';
+import { selectNoun } from '../../../utils/formatNumbers';
 import { Card } from '../../common/Card';
 import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
-
-const WEAK_SERIES_INDEX = 3;
+import { WeekdayChart } from '../WeekdayChart';
 
 function describePattern({ kind, weekdays, summary }) {
   if (kind === 'insufficient') return 'Give it three weeks and your pattern will show here.';
@@ -27,26 +24,13 @@ function describePattern({ kind, weekdays, summary }) {
 }
 
 export function WeekdayCard({ habit }) {
-  const { colors } = useTheme();
   const summaries = summarizeHabitWeekdays({
     habit,
     checkedDates: useHabitChecks(habit.id),
     today: useToday(),
   });
   const pattern = classifyWeekdayPattern(summaries);
-  const rateTexts = summaries
-    .filter(({ dueCount }) => dueCount > 0)
-    .map(
-      ({ weekday, completionRate }) => `${formatWeekday(weekday)} ${formatPercent(completionRate)}`,
-    );
-  const bars = summaries.map(({ weekday, completionRate }) => ({
-    label: formatWeekday(weekday, 'weekdayNarrow'),
-    value: completionRate ?? 0,
-    valueLabel: formatPercent(completionRate),
-    color: pattern.weekdays?.includes(weekday)
-      ? colors.chartSeries[WEAK_SERIES_INDEX]
-      : colors.accent,
-  }));
+  const hasDueDates = summaries.some(({ dueCount }) => dueCount > 0);
 
   return (
     <Card>
@@ -58,7 +42,7 @@ export function WeekdayCard({ habit }) {
           Last {WEEKDAY_SAMPLE_WEEKS} weeks
         </Text>
       </Row>
-      {rateTexts.length > 0 && <BarChart bars={bars} maxValue={1} summary={rateTexts.join(', ')} />}
+      {hasDueDates && <WeekdayChart summaries={summaries} weakWeekdays={pattern.weekdays} />}
       <Text variant="small" color="textMuted">
         {describePattern(pattern)}
       </Text>
