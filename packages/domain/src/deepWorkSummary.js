@@ -1,23 +1,21 @@
 import { filterByDateRange } from './activity.js';
 import { getChapterRange } from './chapters.js';
-import {
-  addDays,
-  DAYS_PER_WEEK,
-  getLaterDate,
-  getWeekEnd,
-  getWeekStart,
-  listDates,
-} from './dates.js';
+import { addDays, DAYS_PER_WEEK, getLaterDate, getWeekStart, listDates } from './dates.js';
+import { getWeekRange } from './weeklyReview.js';
 
 /** Returns the ISO week that is `ageInWeeks` before the week of `today`. */
 export function getWeekChartRange(today, ageInWeeks = 0) {
-  const date = addDays(today, -ageInWeeks * DAYS_PER_WEEK);
-  return { startDate: getWeekStart(date), endDate: getWeekEnd(date) };
+  return getWeekRange(addDays(getWeekStart(today), -ageInWeeks * DAYS_PER_WEEK));
 }
 
 /** Unlike getChapterRange, this includes the days that remain in an active chapter. */
 export function getChapterChartRange(chapter, today) {
   return getChapterRange(chapter, getLaterDate(chapter.endDate, today));
+}
+
+/** Only the chart of the current week (`age` 0) is free. */
+export function isPremiumPeriod({ unit, age }) {
+  return unit !== 'week' || age > 0;
 }
 
 /**

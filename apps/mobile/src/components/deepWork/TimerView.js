@@ -1,0 +1,32 @@
+import { useAccountState } from '../../hooks/useAccount';
+import { selectTimer } from '../../store/deepWorkTimer';
+import { DarkTheme } from '../common/DarkTheme';
+import { Screen } from '../common/Screen';
+import { NotificationsOffNotice } from '../habits/NotificationsOffNotice';
+import { ActiveTimer } from './ActiveTimer';
+import { CappedSessionNotice } from './CappedSessionNotice';
+import { DeepWorkTotals } from './DeepWorkTotals';
+import { TimerSetup } from './TimerSetup';
+
+export function TimerView({ header }) {
+  const timer = useAccountState(selectTimer);
+
+  if (timer) {
+    return (
+      <DarkTheme>
+        <Screen header={header}>
+          <ActiveTimer timer={timer} />
+          <DeepWorkTotals />
+        </Screen>
+      </DarkTheme>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <CappedSessionNotice />
+      <TimerSetup />
+      <DeepWorkTotals />
+      <NotificationsOffNotice />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { getLocalDate } from '@daystone/domain/dates';
+import { buildSessionTimes, MINUTE_MS, PRESET_MINUTES } from '@daystone/domain/deepWork';
+import { isEqual } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { MINUTES_ERROR, parseMinutes } from '../components/deepWork/MinutesField';
+import { useDefaultFocusAreaId } from './useFocusArea';
+
+const FUTURE_ERROR = 'That would end in the future. Start it earlier or make it shorter.';
+
+/** A new session ends at the current minute. */
+function buildNewValues() {
+  const [minutes] = PRESET_MINUTES;
+  const startTime = (Math.floor(Date.now() / MINUTE_MS) - minutes) * MINUTE_MS;
+  const date = getLocalDate(startTime);
+  return { id: randomUUID(), date, startTime, pausedSeconds: 0, minutesText: String(minutes) };
+}
+
+function convertToValues({ id, focusAreaId, date, startedAt, pausedSeconds, minutes }) {
+  const startTime = Date.parse(startedAt);
+  return { id, focusAreaId, date, startTime, pausedSeconds, minutesText: String(minutes) };
+}
+
+/** Holds the editor's state for `storedSession`, or for a new session when that is undefined. */
+export function useSessionForm(storedSession) {
+  const defaultFocusAreaId = useDefaultFocusAreaId();
+  const [initialValues] = useState(() =>
+    storedSession ? convertToValues(storedSession) : buildNewValues(),
+  );
+  const [values, setValues] = useState(initialValues);
+  const [error, setError] = useState(null);
+
+  const { id, date, startTime, pausedSeconds, minutesText } = values;
+  const focusAreaId = values.focusAreaId ?? defaultFocusAreaId;
+  const minutes = parseMinutes(minutesText);
+  const times =
+    minutes && buildSessionTimes({ startTime, durationMs: minutes * MINUTE_MS, pausedSeconds });
+
+  function updateValues(changedValues) {
+    setValues({ ...values, ...changedValues });
+    setError(null);
+  }
+
+  function findError() {
+    if (!times) return MINUTES_ERROR;
+    return Date.parse(times.endedAt) > Date.now() ? FUTURE_ERROR : null;
+  }
+
+  /** Returns the session to save, or null after showing why there is none. */
+  function validateSession() {
+    const message = findError();
+    setError(message);
+    return message ? null : { id, focusAreaId, date, ...times };
+  }
+
+  return {
+    focusAreaId,
+    start: new Date(startTime),
+    minutesText,
+    times,
+    error,
+    isChanged: !isEqual(values, initialValues),
+    setFocusAreaId: (nextId) => updateValues({ focusAreaId: nextId }),
+    // `date` changes only with the start, so an edit in another time zone does not move the session.
+    setStart: (start) => updateValues({ startTime: start.getTime(), date: getLocalDate(start) }),
+    setMinutesText: (text) => updateValues({ minutesText: text }),
+    validateSession,
+  };
+}
