@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { REPLY_TIMEOUT_MS } from '@daystone/domain/futureSelf';
 import OpenAI from 'openai';
 
 const MAX_REPLY_TOKENS = 1024;
@@ -19,8 +20,31 @@ function addToolCallDelta(toolCalls, { id, index, function: fragment }) {
   toolCall.arguments += fragment?.arguments ?? '';
 }
 
+async function readStream(stream, onText) {
+  const toolCalls = [];
+  let isFinished = false;
+
+  for await (const { choices = [] } of stream) {
+    const [{ delta, finish_reason: finishReason } = {}] = choices;
+    if (delta?.content) onText(delta.content);
+    delta?.tool_calls?.forEach((toolCallDelta) => addToolCallDelta(toolCalls, toolCallDelta));
+    if (finishReason) isFinished = true;
+  }
+
+  // An aborted or truncated stream ends the iteration without throwing.
+  if (!isFinished) throw new Error('Completion stream ended without a finish_reason');
+  return toolCalls;
+}
+
+/** The endpoint's own error message can quote the prompt, so it is kept out of the logged one. */
+function buildCompletionError(cause, hasTimedOut) {
+  if (hasTimedOut) return new Error('The model timed out', { cause });
+  if (cause.status) return new Error(`The model returned status ${cause.status}`, { cause });
+  return new Error('The connection to the model failed or was cut', { cause });
+}
+
 /** Returns the client of an OpenAI-compatible endpoint, or null when `config` names none. */
-export function createLanguageModel(config) {
+export function createLanguageModel(config, idleTimeoutMs = REPLY_TIMEOUT_MS) {
   if (!config.LLM_BASE_URL) return null;
 
   const client = new OpenAI({
@@ -46,20 +70,21 @@ export function createLanguageModel(config) {
     providerName: config.LLM_PROVIDER_NAME ?? new URL(config.LLM_BASE_URL).hostname,
 
     /** Passes each part of the text to `onText`. Resolves to the `{ id, name, arguments }` calls. */
-    async streamCompletion({ messages, tools, signal, onText }) {
-      const toolCalls = [];
-      let isFinished = false;
-
-      for await (const { choices } of await openStream({ messages, tools, signal })) {
-        const [{ delta, finish_reason: finishReason } = {}] = choices;
-        if (delta?.content) onText(delta.content);
-        delta?.tool_calls?.forEach((toolCallDelta) => addToolCallDelta(toolCalls, toolCallDelta));
-        if (finishReason) isFinished = true;
+    async streamCompletion({ messages, tools, signal: callerSignal, onText }) {
+      // The client's own timeout does not cover a stream that stalls.
+      const idleController = new AbortController();
+      const idleTimer = setTimeout(() => idleController.abort(), idleTimeoutMs);
+      const signal = AbortSignal.any([callerSignal, idleController.signal]);
+      try {
+        return await readStream(await openStream({ messages, tools, signal }), (text) => {
+          idleTimer.refresh();
+          onText(text);
+        });
+      } catch (error) {
+        throw buildCompletionError(error, idleController.signal.aborted);
+      } finally {
+        clearTimeout(idleTimer);
       }
-
-      // An aborted or truncated stream ends the iteration without throwing.
-      if (!isFinished) throw new Error('Completion stream ended without a finish_reason');
-      return toolCalls;
     },
   };
 }

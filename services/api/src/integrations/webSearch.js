@@ -29,7 +29,7 @@ function parseResult({ url, title, content }) {
 }
 
 /** Returns the SearXNG client, or null when `config` names no instance. */
-export function createWebSearch(config) {
+export function createWebSearch(config, timeoutMs = REQUEST_TIMEOUT_MS) {
   if (!config.SEARCH_BASE_URL) return null;
 
   const searchUrl = `${config.SEARCH_BASE_URL.replace(/\/+$/, '')}/search`;
@@ -49,7 +49,6 @@ export function createWebSearch(config) {
 
   return {
     /** Resolves to the best `{ title, url, excerpt }` results. */
-    fetchResults: (query, signal) =>
-      withTimeout(() => requestResults(query, signal), REQUEST_TIMEOUT_MS),
+    fetchResults: (query, signal) => withTimeout(() => requestResults(query, signal), timeoutMs),
   };
 }

@@ -1,18 +1,8 @@
 import { sanitizeText } from '@daystone/domain/text';
 import { ConflictError, ServiceUnavailableError } from '../../errors.js';
-import { startReplyDeadline } from './replyDeadline.js';
 import { runToolCalls, SEARCH_TOOL } from './searchTool.js';
 
-/** The endpoint's own error message can quote the prompt, so it is left out. */
-function describeFailure(error, deadline) {
-  if (deadline.signal.aborted) return 'it timed out';
-  return error.status ? `it returned status ${error.status}` : 'its connection or stream failed';
-}
-
-function buildUnavailableError(reason, cause) {
-  const message = `The language model is unavailable: ${reason}`;
-  return new ServiceUnavailableError('FUTURE_SELF_UNAVAILABLE', message, { cause });
-}
+export const MAX_REPLY_DURATION_MS = 90_000;
 
 /**
  * Streams the model's reply to `messages` through `sendFrame`, and resolves to `{ reply, sources,
@@ -20,8 +10,9 @@ function buildUnavailableError(reason, cause) {
  */
 export async function generateReply(dependencies, { messages, stopSignal, sendFrame }) {
   const { languageModel, webSearch } = dependencies.integrations;
-  const deadline = startReplyDeadline();
-  const signal = AbortSignal.any([stopSignal, deadline.signal]);
+  const controller = new AbortController();
+  const durationTimer = setTimeout(() => controller.abort(), MAX_REPLY_DURATION_MS);
+  const signal = AbortSignal.any([stopSignal, controller.signal]);
   let text = '';
   let sources = [];
 
@@ -29,7 +20,6 @@ export async function generateReply(dependencies, { messages, stopSignal, sendFr
     const visibleDelta = text ? delta : delta.trimStart();
     if (!visibleDelta) return;
     text += visibleDelta;
-    deadline.reportProgress();
     sendFrame({ type: 'delta', text: visibleDelta });
   }
 
@@ -39,7 +29,6 @@ export async function generateReply(dependencies, { messages, stopSignal, sendFr
     const toolCalls = await languageModel.streamCompletion({ ...request, tools });
     if (toolCalls.length === 0) return;
 
-    deadline.reportProgress();
     sendFrame({ type: 'searching' });
     const search = await runToolCalls(dependencies, { toolCalls, assistantText: text, signal });
     sources = search.sources;
@@ -54,12 +43,16 @@ export async function generateReply(dependencies, { messages, stopSignal, sendFr
   try {
     await streamReply();
   } catch (cause) {
-    if (!stopSignal.aborted) throw buildUnavailableError(describeFailure(cause, deadline), cause);
+    if (!stopSignal.aborted) {
+      throw new ServiceUnavailableError('FUTURE_SELF_UNAVAILABLE', cause.message, { cause });
+    }
   } finally {
-    deadline.dispose();
+    clearTimeout(durationTimer);
+    // Ends the request of a search that timed out.
+    controller.abort();
   }
 
   if (text) return { reply: sanitizeText(text.trimEnd()), sources, isStopped: stopSignal.aborted };
   if (stopSignal.aborted) throw new ConflictError('REPLY_STOPPED', 'Stopped before any text');
-  throw buildUnavailableError('it returned no text');
+  throw new ServiceUnavailableError('FUTURE_SELF_UNAVAILABLE', 'The model returned no text');
 }

@@ -11,7 +11,7 @@ import {
 } from '../../db/aiQuota.js';
 import { ConflictError, TooManyRequestsError } from '../../errors.js';
 import { runUserTransaction } from '../users.js';
-import { MAX_REPLY_DURATION_MS } from './replyDeadline.js';
+import { MAX_REPLY_DURATION_MS } from './generateReply.js';
 
 const RESERVATION_LIFETIME_MS = MAX_REPLY_DURATION_MS + 15_000;
 

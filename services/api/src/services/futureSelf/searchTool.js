@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { attempt, uniqBy } from 'es-toolkit';
 
 const MAX_SEARCH_COUNT = 2;
 
@@ -19,11 +19,12 @@ export const SEARCH_TOOL = {
 
 /** A failed or malformed call yields no results, so that the reply still comes. */
 async function runSearch({ integrations, log }, { toolCall, signal }) {
+  const [, query] = attempt(() => JSON.parse(toolCall.arguments).query);
+  if (typeof query !== 'string') return [];
   try {
-    return await integrations.webSearch.fetchResults(JSON.parse(toolCall.arguments).query, signal);
-  } catch (error) {
-    // The message of a JSON syntax error quotes the query.
-    log.warn({ err: error instanceof SyntaxError ? undefined : error }, 'Web search failed');
+    return await integrations.webSearch.fetchResults(query, signal);
+  } catch (err) {
+    log.warn({ err }, 'Web search failed');
     return [];
   }
 }
