@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { orderBy, uniqBy } from 'es-toolkit';
+import { partition, takeWhile, uniqBy } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -31,6 +31,16 @@ function prependExchange({ pages: [firstPage, ...laterPages], pageParams }, exch
 
 function keepFirstPage(history) {
   return history && { pages: history.pages.slice(0, 1), pageParams: [null] };
+}
+
+/** Places each message by its time. The exchanges keep their order, whatever the phone's clock says. */
+function mergeMessages(exchanges, messages) {
+  const items = [...exchanges];
+  for (const message of messages) {
+    const newerItems = takeWhile(items, ({ createdAt }) => createdAt > message.createdAt);
+    items.splice(newerItems.length, 0, message);
+  }
+  return items;
 }
 
 export function useFutureSelfStatus() {
@@ -70,7 +80,7 @@ export function useConversation() {
   const account = useAccount();
   const queryClient = useQueryClient();
   const activeExchange = useActiveExchange();
-  const unansweredMessages = useAccountState(selectUnansweredMessages);
+  const keptMessages = useAccountState(selectUnansweredMessages);
   const history = usePagedQuery({
     queryKey: EXCHANGES_KEY,
     fetchPage: (cursor) => fetchExchanges(account.api, cursor),
@@ -81,15 +91,16 @@ export function useConversation() {
   useEffect(() => () => void queryClient.setQueryData(EXCHANGES_KEY, keepFirstPage), [queryClient]);
 
   // The server finishes a reply whose connection was lost.
-  const answeredId = unansweredMessages.find((message) =>
+  const [answeredMessages, unansweredMessages] = partition(keptMessages, (message) =>
     history.items?.some(({ id }) => id === message.id),
-  )?.id;
+  );
+  const answeredId = answeredMessages[0]?.id;
   useEffect(() => {
     if (answeredId) removeUnansweredMessage(account, answeredId);
   }, [account, answeredId]);
 
   if (!history.items) return history;
-  const settledItems = orderBy([...history.items, ...unansweredMessages], ['createdAt'], ['desc']);
+  const settledItems = mergeMessages(history.items, unansweredMessages);
   const items = activeExchange ? [activeExchange, ...settledItems] : settledItems;
   return { ...history, items: uniqBy(items, ({ id }) => id) };
 }

@@ -53,6 +53,12 @@ export function selectPremiumSource(state) {
   return getPremiumSource(selectUser(state), Date.now());
 }
 
+/** True from the subscription's expiry until the server reports its renewal or its end. */
+export function selectIsRenewalUnknown(state) {
+  const { subscriptionExpiresAt } = selectUser(state);
+  return subscriptionExpiresAt !== null && selectPremiumSource(state) !== 'subscription';
+}
+
 /**
  * Verifies the user's unfinished purchases and, while he has no subscription on record, those that
  * the store still lists as active, which is how a renewal appears. Failures wait for the next call.

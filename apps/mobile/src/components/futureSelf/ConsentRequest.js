@@ -1,12 +1,29 @@
 import { CONTEXT_ENTRY_COUNT } from '@daystone/domain/futureSelf';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
+import { IconTile } from '../common/IconTile';
 import { ListCard } from '../common/ListCard';
-import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
-import { Row } from '../common/Stack';
+import { Column, Row } from '../common/Stack';
+import { Text } from '../common/Text';
 import { TextButton } from '../common/TextButton';
 import { FutureSelfHero } from './FutureSelfHero';
+
+function Disclosure({ icon, title, text }) {
+  return (
+    <Row gap="md" align="flex-start" accessible style={styles.disclosure}>
+      <IconTile icon={icon} />
+      <Column isFlexible>
+        <Text variant="bodyMedium">{title}</Text>
+        <Text variant="small" color="textMuted">
+          {text}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
 
 export function ConsentRequest({ header, status: { providerName, isSearchEnabled }, onAgree }) {
   const navigation = useNavigation();
@@ -33,29 +50,33 @@ export function ConsentRequest({ header, status: { providerName, isSearchEnabled
         message="Future Self is an AI. Nothing is shared until you agree, and you can stop at any time."
       />
       <ListCard>
-        <ListRow
+        <Disclosure
           icon="document-text-outline"
           title="What is shared"
-          subtitle={`Your messages, identity answers, habits and streaks, chapter intention and last ${CONTEXT_ENTRY_COUNT} journal entries.`}
+          text={`Your messages, identity answers, habits and streaks, chapter intention and last ${CONTEXT_ENTRY_COUNT} journal entries.`}
         />
-        <ListRow
+        <Disclosure
           icon="sparkles-outline"
           title="Who receives it"
-          subtitle={`The AI service that writes the replies: ${providerName}. We don’t add your name or e-mail address.`}
+          text={`The AI service that writes the replies: ${providerName}. We don’t add your name or contact details.`}
         />
         {isSearchEnabled && (
-          <ListRow
+          <Disclosure
             icon="globe-outline"
             title="Web searches"
-            subtitle="The AI may send search words to public search engines. It’s told to leave out personal details."
+            text="Search engines see what it looks up. It’s told to omit personal details."
           />
         )}
-        <ListRow
+        <Disclosure
           icon="lock-closed-outline"
           title="Private to you"
-          subtitle="No member can read it. Our team sees a reply only if you report it."
+          text="No member can read it. Our team sees a reply only if you report it."
         />
       </ListCard>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  disclosure: { paddingVertical: spacing.sm },
+});

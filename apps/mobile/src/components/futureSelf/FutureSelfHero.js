@@ -6,7 +6,7 @@ import { Text } from '../common/Text';
 export function FutureSelfHero({ overline, title, message }) {
   return (
     <Card variant="hero">
-      <Row gap="md" align="flex-start">
+      <Row>
         <Column gap="xs" isFlexible>
           <Text variant="overline" color="accent">
             {overline}
@@ -15,7 +15,7 @@ export function FutureSelfHero({ overline, title, message }) {
             {title}
           </Text>
         </Column>
-        <Logo size={72} color="onHero" />
+        <Logo size={56} color="onHero" />
       </Row>
       <Text variant="small" color="onHeroMuted">
         {message}

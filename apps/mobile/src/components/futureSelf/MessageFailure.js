@@ -1,11 +1,12 @@
 import { DAILY_MESSAGE_LIMIT } from '@daystone/domain/futureSelf';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
-import { spacing } from '../../styles/layout';
+import { sizes, spacing } from '../../styles/layout';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { FieldError } from '../common/FieldError';
-import { Column, Row } from '../common/Stack';
+import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
-import { TextButton } from '../common/TextButton';
 
 const UNAVAILABLE_MESSAGE = 'Future Self is unavailable, try again';
 const MESSAGES_BY_CODE = {
@@ -27,7 +28,7 @@ export function MessageFailure({ errorCode, isRetryDisabled, onRetry, onDiscard 
   }
 
   return (
-    <Column align="flex-end" style={styles.container}>
+    <Card style={styles.bubble}>
       {errorCode === 'REPLY_STOPPED' ? (
         <Text variant="small" color="textMuted">
           You stopped this reply
@@ -35,20 +36,33 @@ export function MessageFailure({ errorCode, isRetryDisabled, onRetry, onDiscard 
       ) : (
         <FieldError message={MESSAGES_BY_CODE[errorCode] ?? UNAVAILABLE_MESSAGE} />
       )}
-      <Row gap="base" justify="flex-end" isWrapping>
-        <TextButton label="Remove" color="textMuted" isCompact onPress={confirmDiscard} />
-        <TextButton
+      <Row isWrapping>
+        <Button
           label="Retry"
           icon="refresh"
           isCompact
           isDisabled={isRetryDisabled}
           onPress={onRetry}
+          style={styles.action}
+        />
+        <Button
+          label="Remove"
+          variant="muted"
+          isCompact
+          onPress={confirmDiscard}
+          style={styles.action}
         />
       </Row>
-    </Column>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.base, marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  bubble: {
+    gap: spacing.md,
+    marginLeft: spacing.base,
+    marginRight: sizes.touchTarget,
+    borderBottomLeftRadius: 6,
+  },
+  action: { flexGrow: 1, minWidth: '45%' },
 });

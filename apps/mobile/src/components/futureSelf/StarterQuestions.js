@@ -7,9 +7,9 @@ import { FutureSelfHero } from './FutureSelfHero';
 
 const QUESTIONS = [
   { icon: 'book-outline', text: 'What did I write yesterday?' },
-  { icon: 'compass-outline', text: 'What matters most this week?' },
+  { icon: 'compass-outline', text: 'What matters most now?' },
   { icon: 'repeat-outline', text: 'What pattern am I missing?' },
-  { icon: 'flame-outline', text: 'How do I recover from a slip?' },
+  { icon: 'flame-outline', text: 'How do I bounce back?' },
 ];
 
 export function StarterQuestions({ isDisabled, onSelect }) {
@@ -23,7 +23,7 @@ export function StarterQuestions({ isDisabled, onSelect }) {
       <FutureSelfHero
         overline="You, some years on"
         title="I remember this chapter well"
-        message="I’ve stood where you’re standing. Tell me what’s on your mind, or start with one of these."
+        message="I’ve stood where you’re standing. Ask me anything, or start with one of these."
       />
       <ListCard>
         {QUESTIONS.map(({ icon, text }) => (

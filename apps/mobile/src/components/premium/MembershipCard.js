@@ -20,7 +20,10 @@ import { STORE_DETAILS } from './storeDetails';
 
 function PlanSummary({ title, detail }) {
   return (
-    <Column>
+    <Column gap="xs">
+      <Text variant="overline" color="accent">
+        Premium
+      </Text>
       <Text variant="heading" color="onHero">
         {title}
       </Text>
@@ -56,15 +59,15 @@ export function MembershipCard() {
 
   return (
     <Card variant="hero">
+      {source && <PlanSummary {...describePremiumPlan({ user, source, subscription })} />}
       <Row justify="space-between" isWrapping>
-        <Text variant="overline" color="accent">
-          {source ? 'Premium' : 'Free plan'}
+        <Text variant="overline" color={source ? 'onHeroMuted' : 'accent'}>
+          {source ? 'Free year' : 'Free plan'}
         </Text>
         <Text variant="smallStrong" color="onHero">
           {label}
         </Text>
       </Row>
-      {source && <PlanSummary {...describePremiumPlan({ user, source, subscription })} />}
       <StepProgress
         label={`${label} toward a free year`}
         filledCount={chapterCount}

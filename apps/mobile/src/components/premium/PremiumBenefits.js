@@ -12,9 +12,9 @@ const BENEFITS = [
   { icon: 'analytics-outline', title: 'Deeper analytics', detail: 'Whole chapters, side by side' },
 ];
 
-export function PremiumBenefits({ style }) {
+export function PremiumBenefits({ gap, style }) {
   return (
-    <Column gap="md" style={style}>
+    <Column gap={gap} style={style}>
       {BENEFITS.map(({ icon, title, detail }) => (
         <Row key={title} gap="md" accessible>
           <IconTile icon={icon} />

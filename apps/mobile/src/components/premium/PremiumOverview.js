@@ -11,7 +11,7 @@ const MIN_FULL_SIZE_HEIGHT = 740;
 export function PremiumOverview({ title }) {
   const isFullSize = useWindowDimensions().height >= MIN_FULL_SIZE_HEIGHT;
   return (
-    <Column gap={isFullSize ? 'lg' : 'md'} style={isFullSize && styles.fullSize}>
+    <Column gap={isFullSize ? 'lg' : 'base'} style={isFullSize ? styles.fullSize : styles.compact}>
       <Column gap="xs" align="center">
         {isFullSize && <Logo size={76} />}
         <Text variant="overline" color="accentText">
@@ -21,12 +21,13 @@ export function PremiumOverview({ title }) {
           {title}
         </Text>
       </Column>
-      <PremiumBenefits style={styles.benefits} />
+      <PremiumBenefits gap={isFullSize ? 'md' : 'sm'} style={styles.benefits} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   fullSize: { paddingBottom: spacing.md },
+  compact: { marginTop: -spacing.xs, paddingBottom: spacing.xs },
   benefits: { paddingHorizontal: spacing.sm },
 });

@@ -17,7 +17,7 @@ function formatEndDate(instant) {
 /** Returns `{ title, detail }`. `subscription` is missing until the server has described it. */
 export function describePremiumPlan({ user, source, subscription }) {
   if (source === 'freeYear') {
-    return { title: 'Your free year', detail: `Yours until ${formatEndDate(user.premiumUntil)}` };
+    return { title: 'A year on us', detail: `Yours until ${formatEndDate(user.premiumUntil)}` };
   }
 
   const endDate = formatEndDate(user.subscriptionExpiresAt);
