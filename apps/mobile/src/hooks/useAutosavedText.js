@@ -32,7 +32,7 @@ export function useAutosavedText({ savedText, draftName, normalize, isValid, sav
 
   function getStatus() {
     if (isSaveScheduled && canSave) return 'saving';
-    if (normalize(text) !== savedText) return 'unsaved';
+    if (draft !== null || normalize(text) !== savedText) return 'unsaved';
     return typedText === null ? 'pristine' : 'saved';
   }
 
