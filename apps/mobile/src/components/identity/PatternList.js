@@ -8,6 +8,7 @@ import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { Column, Row } from '../common/Stack';
 import { TextButton } from '../common/TextButton';
+import { formatSchedule } from '../habits/habitDisplay';
 import { StreakBadge } from '../habits/StreakBadge';
 import { EmptyListCard } from './EmptyListCard';
 import { openPatternHabitEditor } from './openPatternHabitEditor';
@@ -35,12 +36,13 @@ function BreakingRow({ pattern }) {
 
 function LinkedBuildingRow({ pattern, habit }) {
   const streak = useStreak(habit);
+  const subtitle = habit.name === pattern.text ? formatSchedule(habit.days) : habit.name;
   return (
     <PatternRow
       section="building"
       pattern={pattern}
-      subtitle={habit.name}
-      label={`${pattern.text}, ${habit.name}, ${streak}-day streak`}
+      subtitle={subtitle}
+      label={`${pattern.text}, ${subtitle}, ${streak}-day streak`}
       trailing={<StreakBadge streak={streak} />}
     />
   );

@@ -1,7 +1,5 @@
 import { summarizeRecentWeeks } from '@daystone/domain/roles';
-import { useAccountState } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useToday';
-import { selectChecksByHabit } from '../../store/selectors';
+import { useHabitHistory } from '../../hooks/useHabitHistory';
 import { formatDate } from '../../utils/formatDates';
 import { formatCount, formatNumber, formatPercent } from '../../utils/formatNumbers';
 import { BarChart } from '../common/BarChart';
@@ -9,8 +7,7 @@ import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 
 export function RoleTrendCard({ habits }) {
-  const today = useToday();
-  const checksByHabit = useAccountState(selectChecksByHabit);
+  const { checksByHabit, today } = useHabitHistory();
   const weeks = summarizeRecentWeeks({ habits, checksByHabit, today });
   const [lastWeek, thisWeek] = weeks.slice(-2);
   const bars = weeks.map(({ startDate, completionRate }) => ({

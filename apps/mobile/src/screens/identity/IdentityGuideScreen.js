@@ -53,9 +53,10 @@ export function IdentityGuideScreen({ navigation }) {
     navigation.navigate(screen, params);
   }
 
+  const labelPrefix = completedCount === 0 ? 'Start with' : 'Next:';
   const footer = nextSection ? (
     <Button
-      label={`${completedCount === 0 ? 'Start with' : 'Next:'} ${lowerFirst(GUIDE_CONTENT[nextSection].title)}`}
+      label={`${labelPrefix} ${lowerFirst(GUIDE_CONTENT[nextSection].title)}`}
       onPress={() => openStep(nextSection)}
     />
   ) : (
