@@ -32,6 +32,7 @@ export function TextField({
   onFocus,
   onBlur,
   style,
+  boxStyle,
   inputStyle,
   ...inputProps
 }) {
@@ -58,7 +59,12 @@ export function TextField({
     <Column gap="sm" style={style}>
       {!isLabelHidden && <Text variant="smallStrong">{label}</Text>}
       <View
-        style={[styles.box, isFocused && styles.focused, Boolean(errorMessage) && styles.invalid]}
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          Boolean(errorMessage) && styles.invalid,
+          boxStyle,
+        ]}
       >
         <Row>
           {icon && <Icon name={icon} color="textMuted" />}
