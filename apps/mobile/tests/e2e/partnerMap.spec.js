@@ -93,7 +93,7 @@ test('a circle added offline goes to Uncategorised when another phone deletes it
   await phone.setOffline(true);
   await longPressItem(page, 'Work');
   await phone.pressButton('Add a circle');
-  await page.getByLabel('Name').fill('Priya');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Priya');
   await phone.pressButton('Save');
   await secondPhone.launch(member);
   await secondPhone.navigate('PartnerMap');
@@ -112,6 +112,7 @@ test('a drag on a 500-item map renders nothing between its start and end', async
   page,
 }) => {
   const listRendersDuring = await installRenderLog(page);
+  await page.clock.setFixedTime(Date.now());
   await phone.launch(await createEmptyMember({ seeders: ['partnerMap'], hasFullMap: true }));
   await phone.navigate('PartnerMap');
   const initialCenter = await getItemCenter(page, 'Person 498');
