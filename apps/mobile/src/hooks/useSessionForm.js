@@ -8,12 +8,10 @@ import { useDefaultFocusAreaId } from './useFocusArea';
 
 const FUTURE_ERROR = 'That would end in the future. Start it earlier or make it shorter.';
 
-/** A new session ends at the current minute. */
+/** A new session has an `endTime`, the current minute, until the user gives it a `startTime`. */
 function buildNewValues() {
-  const [minutes] = PRESET_MINUTES;
-  const startTime = (Math.floor(Date.now() / MINUTE_MS) - minutes) * MINUTE_MS;
-  const date = getLocalDate(startTime);
-  return { id: randomUUID(), date, startTime, pausedSeconds: 0, minutesText: String(minutes) };
+  const endTime = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+  return { id: randomUUID(), endTime, pausedSeconds: 0, minutesText: String(PRESET_MINUTES[0]) };
 }
 
 function convertToValues({ id, focusAreaId, date, startedAt, pausedSeconds, minutes }) {
@@ -30,9 +28,11 @@ export function useSessionForm(storedSession) {
   const [values, setValues] = useState(initialValues);
   const [error, setError] = useState(null);
 
-  const { id, date, startTime, pausedSeconds, minutesText } = values;
+  const { id, pausedSeconds, minutesText } = values;
   const focusAreaId = values.focusAreaId ?? defaultFocusAreaId;
   const minutes = parseMinutes(minutesText);
+  const startTime = values.startTime ?? values.endTime - (minutes ?? 0) * MINUTE_MS;
+  const date = values.date ?? getLocalDate(startTime);
   const times =
     minutes && buildSessionTimes({ startTime, durationMs: minutes * MINUTE_MS, pausedSeconds });
 

@@ -27,7 +27,7 @@ export function getFocusArea(focusAreas, id) {
   return focusAreas.find((focusArea) => focusArea.id === id) ?? { ...DELETED_AREA, id };
 }
 
-export function selectLeastUsedColor(state) {
+function selectLeastUsedColor(state) {
   const areas = selectActiveFocusAreas(state);
   return minBy(FOCUS_AREA_COLORS, (color) => areas.filter((area) => area.color === color).length);
 }
