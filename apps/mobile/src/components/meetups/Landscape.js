@@ -41,7 +41,13 @@ export function Landscape({ seed, style }) {
       colors={[landscape.skyTop, landscape.skyBottom]}
       style={[styles.sky, style]}
     >
-      <Svg width="100%" height="100%" viewBox="0 0 340 150" preserveAspectRatio="xMidYMax slice">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 340 150"
+        preserveAspectRatio="xMidYMax slice"
+        style={styles.drawing}
+      >
         <Circle {...sun} r={28} fill={landscape.sun} />
         <Path d={`${farRidge}${RIDGE_BASE}`} fill={landscape.farRidge} />
         <Path d={`${nearRidge}${RIDGE_BASE}`} fill={landscape.nearRidge} />
@@ -52,4 +58,6 @@ export function Landscape({ seed, style }) {
 
 const styles = StyleSheet.create({
   sky: { overflow: 'hidden' },
+  // The overhang keeps a line of sky from showing under the hills at a fractional height.
+  drawing: { transform: [{ translateY: 1 }] },
 });

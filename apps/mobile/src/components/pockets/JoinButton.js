@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMembershipMutation } from '../../hooks/usePockets';
 import { Button } from '../common/Button';
@@ -10,7 +11,12 @@ export function JoinButton({ pocket, ...buttonProps }) {
       isLoading={isPending}
       isDisabled={!isOnline}
       onPress={() => setIsMember(true)}
+      style={styles.button}
       {...buttonProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { minWidth: 62 },
+});

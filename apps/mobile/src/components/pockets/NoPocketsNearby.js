@@ -8,7 +8,7 @@ export function NoPocketsNearby() {
     <LandscapeNotice
       overline="Open country"
       title="No Pockets nearby yet"
-      message={`There’s none within ${NEARBY_RADIUS_KM} km for now. You’re welcome at any Pocket’s meet-ups, wherever you live.`}
+      message={`There isn’t one within ${NEARBY_RADIUS_KM} km for now. You’re welcome at any Pocket’s meet-ups, wherever you live.`}
       action={{
         label: 'See meet-ups further afield',
         onPress: () => navigation.navigate('Meetups', { isAnyDistance: true }),

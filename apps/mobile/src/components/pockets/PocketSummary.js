@@ -34,7 +34,7 @@ export function PocketSummary({ pocket }) {
           <ListRow
             icon="lock-closed-outline"
             title="A private feed"
-            subtitle="Join to read and post. You can leave at any time."
+            subtitle="Join to read it and to post"
           />
         )}
       </ListCard>
