@@ -3,7 +3,7 @@ import { createEmptyMember } from './fixtures';
 
 const ONE_WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
-export function getNextWeekDate() {
+function getNextWeekDate() {
   return new Date(Date.now() + ONE_WEEK_MS).toISOString().slice(0, 10);
 }
 
@@ -39,4 +39,10 @@ export function createMeetup(staff, pocket, overrides) {
     capacity: 12,
     ...overrides,
   });
+}
+
+export async function launchPockets(phone, member) {
+  await phone.launch(member);
+  await phone.openTab('Community');
+  await phone.openTab('Pockets');
 }
