@@ -3,7 +3,7 @@ import { foldText } from '@daystone/domain/text';
 import { useDeferredValue, useEffect } from 'react';
 import { selectEntries } from '../store/journal';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
-import { useAccountState } from './useAccount';
+import { useFocusedAccountState } from './useFocusedAccountState';
 
 const FOLD_BATCH_SIZE = 100;
 
@@ -28,7 +28,7 @@ function searchEntries(entries, terms) {
 
 /** `matches` are the entries that contain every word of `query`, newest first. */
 export function useJournalSearch(query) {
-  const entries = useAccountState(selectEntries);
+  const entries = useFocusedAccountState(selectEntries);
   const deferredQuery = useDeferredValue(query);
 
   useEffect(() => foldInBackground(entries), [entries]);

@@ -20,7 +20,7 @@ export function MonthPicker({ firstIndex, lastIndex, selectedIndex, onSelect }) 
         {monthIndexes.map((monthIndex) => (
           <Chip
             key={monthIndex}
-            label={formatDate(getMonthStart(monthIndex), 'month')}
+            label={formatDate(getMonthStart(monthIndex), 'monthShort')}
             accessibilityLabel={formatDate(getMonthStart(monthIndex), 'monthWithYear')}
             isSelected={monthIndex === selectedIndex}
             onPress={() => onSelect(monthIndex)}

@@ -16,7 +16,7 @@ import { ExpandableText } from './ExpandableText';
 const CONFLICT_NOTICE = {
   icon: 'git-merge-outline',
   title: 'Written on two phones',
-  message: 'The later version is your entry. This is the other.',
+  message: 'This version isn’t in your entry yet.',
 };
 const REJECTION_NOTICE = {
   icon: 'document-text-outline',

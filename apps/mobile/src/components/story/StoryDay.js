@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/layout';
+import { fonts } from '../../styles/typography';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 
@@ -14,7 +15,11 @@ export function StoryDay({ day }) {
           {day.dateText}
         </Text>
       </Row>
-      {day.prompt && <Text variant="heading">{day.prompt}</Text>}
+      {day.prompt && (
+        <Text variant="prose" style={styles.prompt}>
+          {day.prompt}
+        </Text>
+      )}
       <Text variant="prose">{day.body}</Text>
     </Column>
   );
@@ -34,5 +39,6 @@ export function NoStoryDays() {
 }
 
 const styles = StyleSheet.create({
+  prompt: { fontFamily: fonts.serifStrong },
   day: { paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
 });

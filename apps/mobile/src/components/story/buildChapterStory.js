@@ -4,12 +4,21 @@ import { formatDate, formatDateRange } from '../../utils/formatDates';
 import { formatDuration, formatNumber, formatPercent, selectNoun } from '../../utils/formatNumbers';
 import { formatDayLabel } from '../journal/formatDayLabel';
 
+const MINUTES_PER_HOUR = 60;
+
+/** Four figures share the cover's width, which leaves room for one unit. */
+function formatDeepWork(minutes) {
+  return formatDuration(
+    minutes < MINUTES_PER_HOUR ? minutes : minutes - (minutes % MINUTES_PER_HOUR),
+  );
+}
+
 function listStats({ completionRate, xp, entryCount, deepWorkMinutes }) {
   return [
     { value: formatPercent(completionRate), label: 'habits kept' },
     { value: formatNumber(xp), label: 'XP earned' },
     { value: formatNumber(entryCount), label: selectNoun(entryCount, 'entry', 'entries') },
-    { value: formatDuration(deepWorkMinutes), label: 'deep work' },
+    { value: formatDeepWork(deepWorkMinutes), label: 'deep work' },
   ];
 }
 

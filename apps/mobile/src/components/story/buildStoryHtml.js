@@ -70,7 +70,6 @@ export function buildStoryHtml(story) {
 <html lang="en">
   <head>
     <meta charset="utf-8">
-    <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
     <title>${escapeText(`${story.title}: ${story.intention}`)}</title>
     <style>${STORY_STYLE_SHEET}</style>
   </head>

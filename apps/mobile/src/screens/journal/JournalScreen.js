@@ -8,12 +8,13 @@ import { JournalHeader } from '../../components/journal/JournalHeader';
 import { TodayPromptCard } from '../../components/journal/TodayPromptCard';
 import { UnresolvedTexts } from '../../components/journal/UnresolvedTexts';
 import { useAccountState } from '../../hooks/useAccount';
+import { useFocusedAccountState } from '../../hooks/useFocusedAccountState';
 import { selectEntries } from '../../store/journal';
 import { selectIsHistoryLoaded } from '../../store/selectors';
 import { radii } from '../../styles/layout';
 
 export function JournalScreen() {
-  const entries = useAccountState(selectEntries);
+  const entries = useFocusedAccountState(selectEntries);
 
   if (!useAccountState(selectIsHistoryLoaded)) {
     return (

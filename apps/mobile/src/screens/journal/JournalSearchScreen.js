@@ -19,7 +19,7 @@ function NoResults({ hasTerms, entryCount }) {
     return <EmptyState icon="book-outline" title="Nothing to search yet" message={message} />;
   }
   if (hasTerms) {
-    const message = 'Try fewer words, or just the start of one.';
+    const message = 'Try fewer or shorter words.';
     return <EmptyState icon="search-outline" title="No entries match" message={message} />;
   }
   const message = `Look for a name, a place or a feeling in your ${formatCount(entryCount, 'entry', 'entries')}.`;
