@@ -2,11 +2,13 @@ import { join } from 'node:path';
 import { createEmptyMember, createMember, test } from '../e2e/support/fixtures';
 import {
   exportStoryHtml,
-  fetchRecordData,
   getEntryInput,
+  LONGEST_BODIES,
   openEntry,
+  writeEntry,
   writeEntryRemotely,
 } from '../e2e/support/journal';
+import { fetchRecordData } from '../e2e/support/serverRecords';
 import { captureScreen } from './capture';
 
 const PDF_DIRECTORY = join(__dirname, '../../../../screenshots/print');
@@ -102,4 +104,25 @@ test('chapter story with the longest texts', async ({ phone, page }) => {
   await openFirstStory(phone, await createMember({ hasLongTexts: true, chapterDay: 1 }));
   await captureScreen(page, 'story-long');
   await printStory(phone, 'story-long');
+});
+
+test('chapter story with emoji, right-to-left text and HTML', async ({ phone, page }) => {
+  await phone.launch(await createEmptyMember({ chapterDay: 3 }));
+  for (const [index, body] of LONGEST_BODIES.entries()) await writeEntry(phone, body, index);
+  await phone.openTab('Journal');
+  await captureScreen(page, 'journal-scripts', { scrollFraction: 1 });
+  await phone.pressButton('Read this chapter as a story');
+  await printStory(phone, 'story-scripts');
+});
+
+test('journal entry changed on another phone', async ({ phone, page }) => {
+  const member = await createEmptyMember();
+  await writeEntryRemotely(member, { deviceId: 'a', body: 'I was tired of waiting.' });
+  await phone.launch(member);
+  await openEntry(phone);
+  await phone.setOffline(true);
+  await writeEntryRemotely(member, { deviceId: 'a', body: 'I was tired of waiting for Monday.' });
+  await phone.setOffline(false);
+  await page.getByText('Changed on another phone').waitFor();
+  await captureScreen(page, 'journal-editor-newer-version');
 });

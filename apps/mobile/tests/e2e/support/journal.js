@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { addDays, getDateInTimeZone } from '@daystone/domain/dates';
 
-export function getDateDaysAgo(dayCount) {
+/** Each is 20,000 code points long. */
+export const LONGEST_BODIES = [
+  '🏔️👨‍👩‍👦👍🏽 '.repeat(2000),
+  'שלום עולם, مرحبا بك '.repeat(1000),
+  '</p><script>alert("x")</script>\n'.padEnd(2000, '<b>&amp;</b>  <!-- ').repeat(10),
+];
+
+function getDateDaysAgo(dayCount) {
   return addDays(getDateInTimeZone(new Date(), 'UTC'), -dayCount);
 }
 
@@ -13,6 +20,12 @@ export function getEntryInput({ page }) {
 export async function openEntry(phone, daysAgo = 0) {
   await phone.navigate('JournalEditor', { date: getDateDaysAgo(daysAgo) });
   await getEntryInput(phone).waitFor();
+}
+
+export async function writeEntry(phone, body, daysAgo = 0) {
+  await openEntry(phone, daysAgo);
+  await getEntryInput(phone).fill(body);
+  await phone.pressButton('Done');
 }
 
 /** Writes today's entry through the API, as another phone would. */
@@ -27,14 +40,6 @@ export function writeEntryRemotely(member, { body, deviceId }) {
     changes,
   };
   return member.request('POST', '/sync', { cursor: 0, deviceId, mutations: [mutation] });
-}
-
-export async function fetchRecordData(member, type) {
-  const request = { cursor: 0, deviceId: 'observer', mutations: [] };
-  const { records } = await member.request('POST', '/sync', request);
-  return records
-    .filter((record) => record.type === type && !record.deleted)
-    .map(({ data }) => data);
 }
 
 /** Exports the open chapter story. The preview downloads the HTML that a phone would print. */

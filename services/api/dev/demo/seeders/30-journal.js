@@ -10,9 +10,10 @@ export const name = 'journal';
 const MISSED_AGES_IN_DAYS = [0, 3, 9, 19, 26, 47, 48, 49, 71];
 const MISS_INTERVAL_DAYS = 119;
 
-/** A history of this many chapters is for benchmarks, and has entries of about 1,500 characters. */
-const LONG_HISTORY_CHAPTER_COUNT = 40;
-const LONG_HISTORY_PARAGRAPH_COUNT = 13;
+// With `profile.hasLongEntries` each entry has about 1,500 characters, as benchmarks need. It is
+// the default for a history of ten years.
+const TEN_YEARS_CHAPTER_COUNT = 40;
+const LONG_ENTRY_PARAGRAPH_COUNT = 13;
 
 function isWritten(ageInDays) {
   return !MISSED_AGES_IN_DAYS.includes(ageInDays) && ageInDays % MISS_INTERVAL_DAYS !== 0;
@@ -30,8 +31,8 @@ function buildContent({ chapter, prompt, ageInDays, profile }) {
   if (ageInDays === 1) {
     return { mode: 'free', body: fitText(YESTERDAY_BODY, TEXT_LIMITS.journalBody, profile) };
   }
-  if (profile.closedChapterCount >= LONG_HISTORY_CHAPTER_COUNT) {
-    const paragraphs = listParagraphs(ageInDays, LONG_HISTORY_PARAGRAPH_COUNT);
+  if (profile.hasLongEntries ?? profile.closedChapterCount >= TEN_YEARS_CHAPTER_COUNT) {
+    const paragraphs = listParagraphs(ageInDays, LONG_ENTRY_PARAGRAPH_COUNT);
     return { mode: 'free', body: paragraphs.join('\n\n') };
   }
   const answers = PROMPT_ANSWERS[prompt.dayIndex];
