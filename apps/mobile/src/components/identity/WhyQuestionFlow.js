@@ -47,6 +47,7 @@ function FinalStep({ answers, onRestart }) {
       <SectionTextField
         section="why"
         label="My why"
+        autoFocus
         placeholder="So that…"
         action={<TextButton label="Start again" icon="refresh" isCompact onPress={onRestart} />}
       />

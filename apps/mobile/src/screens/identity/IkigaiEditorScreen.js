@@ -32,6 +32,8 @@ function IkigaiQuestion({ field, children }) {
       <SectionTextField
         section={getIkigaiSection(field)}
         label={title}
+        // On a small phone the field starts below the answers, and focus scrolls it into view.
+        autoFocus={field === 'centre'}
         placeholder={`For example: ${example}`}
         action={
           <TextButton
