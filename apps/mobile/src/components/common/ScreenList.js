@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/layout';
+import { ListCell } from './ListCell';
 import { PullToRefresh } from './PullToRefresh';
 import { useContentInset } from './Screen';
 
@@ -18,6 +19,7 @@ export function ScreenList({ onRefresh, ...listProps }) {
         paddingTop: spacing.xs,
         paddingBottom,
       }}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={CardSeparator}
       ListHeaderComponentStyle={styles.header}
       keyboardShouldPersistTaps="handled"
