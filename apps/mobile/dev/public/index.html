@@ -32,6 +32,12 @@
       div:has(+ input[role='switch']) {
         background: white !important;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise a list measures its rows as
+         empty and mounts all of them. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
