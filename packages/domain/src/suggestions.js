@@ -11,21 +11,25 @@ export function listHabitsMissedYesterday({ habits, checksByHabit, today }) {
     .map(({ habit }) => habit);
 }
 
+function isInSetupPeriod(chapter, today) {
+  return chapter.number === 1 && getChapterProgress(chapter, today).dayNumber <= SETUP_PERIOD_DAYS;
+}
+
 /**
  * Returns the one suggestion for the Dashboard: 'closeChapter', 'checkYesterday', an entry of
- * `openSetupSteps`, or null. `dismissalDates` maps a suggestion to the date on which it was dismissed;
+ * `listOpenSetupSteps()`, or null. `dismissalDates` maps a suggestion to the date on which it was dismissed;
  * a setup step stays dismissed, and the others return on the next day.
  */
 export function chooseSuggestion({
   chapter,
   hasMissedYesterday,
-  openSetupSteps,
+  listOpenSetupSteps,
   dismissalDates,
   today,
 }) {
-  const { phase, dayNumber } = getChapterProgress(chapter, today);
+  const { phase } = getChapterProgress(chapter, today);
   if (phase === 'complete' && dismissalDates.closeChapter !== today) return 'closeChapter';
   if (hasMissedYesterday && dismissalDates.checkYesterday !== today) return 'checkYesterday';
-  if (chapter.number > 1 || dayNumber > SETUP_PERIOD_DAYS) return null;
-  return openSetupSteps.find((step) => !dismissalDates[step]) ?? null;
+  if (!isInSetupPeriod(chapter, today)) return null;
+  return listOpenSetupSteps().find((step) => !dismissalDates[step]) ?? null;
 }

@@ -5,7 +5,7 @@ import { chooseSuggestion } from '../src/suggestions.js';
 const DEFAULTS = {
   chapter: { number: 1, startDate: '2027-01-01' },
   hasMissedYesterday: false,
-  openSetupSteps: ['identity', 'journal'],
+  listOpenSetupSteps: () => ['identity', 'journal'],
   dismissalDates: {},
   today: '2027-01-05',
 };

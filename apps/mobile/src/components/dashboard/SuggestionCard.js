@@ -64,7 +64,7 @@ function selectSuggestion(state, { dismissalDates, today }) {
   return chooseSuggestion({
     chapter: selectActiveChapter(state),
     hasMissedYesterday: missedHabits.length > 0,
-    openSetupSteps: listOpenSetupSteps(state),
+    listOpenSetupSteps: () => listOpenSetupSteps(state),
     dismissalDates,
     today,
   });
