@@ -10,7 +10,7 @@ export function ReminderPermissionNotice() {
   return (
     <PermissionNotice
       title="Reminders need your permission"
-      message="Allow notifications to get your habit reminders on this phone."
+      message="Allow notifications to get your reminders on this phone."
       action={{ label: 'Allow notifications', onPress: requestPermission }}
     />
   );
