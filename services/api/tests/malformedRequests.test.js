@@ -25,7 +25,7 @@ const integrations = {
 const app = await createTestApp({ integrations });
 await seedDemoData(app.db, { config: app.config, integrations });
 
-const operations = listOperations(app);
+const operations = listOperations(app.swagger());
 const sharedRows = await Promise.all(SHARED_TABLES.map((table) => app.db(table).first('id')));
 const knownIds = [randomUUID(), ...sharedRows.map(({ id }) => id)];
 

@@ -15,7 +15,7 @@ const PUBLIC_PATHS = [
 
 const app = await createTestApp();
 const member = await createMember(app);
-const operations = listOperations(app);
+const operations = listOperations(app.swagger());
 
 async function getStatus({ method, path }, headers) {
   return (await app.inject({ method, url: fillPath(path, () => randomUUID()), headers }))

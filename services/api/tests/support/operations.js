@@ -1,6 +1,6 @@
-/** Lists the operations of the app's OpenAPI document, each with its `method` and `path`. */
-export function listOperations(app) {
-  return Object.entries(app.swagger().paths).flatMap(([path, operationsByMethod]) =>
+/** Lists the operations of an OpenAPI `document`, each with its `method` and `path`. */
+export function listOperations(document) {
+  return Object.entries(document.paths).flatMap(([path, operationsByMethod]) =>
     Object.entries(operationsByMethod).map(([method, operation]) => ({
       ...operation,
       method: method.toUpperCase(),
