@@ -1,10 +1,10 @@
 import { calculateChapterEndDate, CHAPTER_LENGTH_DAYS } from '@daystone/domain/chapters';
 import { TEXT_LIMITS } from '@daystone/domain/limits';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { StepHeading } from '../../components/auth/StepHeading';
+import { IntentionField } from '../../components/chapters/IntentionField';
 import { Button } from '../../components/common/Button';
 import { Column } from '../../components/common/Stack';
-import { TextField } from '../../components/common/TextField';
 import { IntentionSuggestions } from '../../components/onboarding/IntentionSuggestions';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
 import { useOnboardingDraft } from '../../hooks/useOnboardingDraft';
@@ -36,19 +36,10 @@ export function OnboardingIntentionScreen({ navigation }) {
         One sentence. You’ll see it every morning.
       </StepHeading>
       <Column gap="lg">
-        <TextField
-          label="Intention"
-          isLabelHidden
-          isProse
-          placeholder="In my own words…"
+        <IntentionField
           value={draft.intention}
-          limit={TEXT_LIMITS.intention}
           error={errorMessage}
           onChangeText={(intention) => updateDraft({ intention })}
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
-          isCounterAlwaysVisible
-          inputStyle={styles.input}
         />
         <IntentionSuggestions
           intention={draft.intention}
@@ -58,7 +49,3 @@ export function OnboardingIntentionScreen({ navigation }) {
     </OnboardingStep>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { minHeight: 108, fontSize: 22, lineHeight: 30 },
-});
