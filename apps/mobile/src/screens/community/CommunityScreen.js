@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { CachedDataBanner } from '../../components/common/CachedDataBanner';
 import { FloatingButton } from '../../components/common/FloatingButton';
 import { IconButton } from '../../components/common/IconButton';
@@ -16,8 +17,21 @@ const SECTIONS = [
   { value: 'pockets', label: 'Pockets' },
 ];
 
+const DEFAULT_SELECTION = { section: 'feed', period: 'week' };
+
+/** New `params` replace the selection. Pressing the tab clears them, which must keep it. */
+function useSelection(params) {
+  const [selection, setSelection] = useState({ ...DEFAULT_SELECTION, ...params });
+  const [appliedParams, setAppliedParams] = useState(params);
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    setSelection({ ...DEFAULT_SELECTION, ...params });
+  }
+  return [selection, setSelection];
+}
+
 export function CommunityScreen({ navigation, route }) {
-  const { section = 'feed', period = 'week' } = route.params ?? {};
+  const [{ section, period }, setSelection] = useSelection(route.params);
   const isOnline = useIsOnline();
 
   const header = (
@@ -39,7 +53,7 @@ export function CommunityScreen({ navigation, route }) {
       <SegmentedControl
         options={SECTIONS}
         value={section}
-        onChange={(value) => navigation.setParams({ section: value })}
+        onChange={(value) => setSelection({ section: value, period })}
       />
       <CachedDataBanner />
     </Column>
@@ -59,7 +73,7 @@ export function CommunityScreen({ navigation, route }) {
       {section === 'leaderboards' && (
         <Leaderboard
           period={period}
-          onChangePeriod={(value) => navigation.setParams({ period: value })}
+          onChangePeriod={(value) => setSelection({ section, period: value })}
         />
       )}
       {section === 'pockets' && <PocketList />}
