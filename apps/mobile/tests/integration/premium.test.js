@@ -215,6 +215,15 @@ describe('an outstanding purchase', () => {
     expect(await screen.findByText(CONFIRMATION_TITLE)).toBeOnTheScreen();
   });
 
+  test('is finished when the server reports that it has ended', async () => {
+    const { billing } = await renderUpgrade({
+      billing: { listPurchases: async () => [PURCHASE] },
+      routes: { 'POST /subscription/verify': respondWithError(409, 'SUBSCRIPTION_INACTIVE') },
+    });
+
+    expect(billing.finishPurchase).toHaveBeenCalledWith(PURCHASE);
+  });
+
   test('is left alone when it was bought for another account', async () => {
     const listPurchases = async () => [{ ...PURCHASE, userId: 'user-2' }];
 

@@ -1,7 +1,8 @@
 import { getLocalDate } from '@daystone/domain/dates';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useMessageActions } from '../../hooks/useFutureSelf';
+import { useSheet } from '../../hooks/useSheet';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../styles/layout';
 import { formatRelativeDate } from '../../utils/formatDates';
@@ -32,14 +33,10 @@ export function ExchangeList({ conversation: { query, items, loadNextPage }, can
   const today = useToday();
   const { retryMessage, discardMessage } = useMessageActions();
   const listRef = useRef(null);
-  const [report, setReport] = useState({ exchangeId: null, isVisible: false });
+  const reportSheet = useSheet();
   const newestId = items[0].id;
 
   useEffect(() => listRef.current.scrollToOffset({ offset: 0, animated: false }), [newestId]);
-
-  function openReport(exchangeId) {
-    setReport({ exchangeId, isVisible: true });
-  }
 
   return (
     <>
@@ -55,7 +52,7 @@ export function ExchangeList({ conversation: { query, items, loadNextPage }, can
             canRetry={canRetry}
             onRetry={retryMessage}
             onDiscard={discardMessage}
-            onReport={openReport}
+            onReport={reportSheet.open}
           />
         )}
         onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
@@ -65,7 +62,11 @@ export function ExchangeList({ conversation: { query, items, loadNextPage }, can
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
       />
-      <ReportReplySheet {...report} onClose={() => setReport({ ...report, isVisible: false })} />
+      <ReportReplySheet
+        exchangeId={reportSheet.subject}
+        isVisible={reportSheet.isVisible}
+        onClose={reportSheet.close}
+      />
     </>
   );
 }

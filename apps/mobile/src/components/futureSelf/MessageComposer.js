@@ -1,28 +1,22 @@
 import { TEXT_LIMITS } from '@daystone/domain/limits';
-import { countCodePoints, isBlank } from '@daystone/domain/text';
+import { validateText } from '@daystone/domain/text';
 import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAutosave } from '../../hooks/useAutosave';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { radii, spacing } from '../../styles/layout';
-import { createThemedStyles, useTheme } from '../../styles/theme';
-import { MAX_FONT_SCALE, textStyles } from '../../styles/typography';
-import { formatNumber } from '../../utils/formatNumbers';
-import { getTextError } from '../../utils/textErrors';
-import { FieldError } from '../common/FieldError';
 import { Gradient } from '../common/Gradient';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
+import { TextField } from '../common/TextField';
 import { Touchable } from '../common/Touchable';
 
 const LIMIT = TEXT_LIMITS.futureSelfMessage;
-const COUNTER_MIN_LENGTH = LIMIT.max * 0.75;
 const DRAFT_SAVE_INTERVAL_MS = 3000;
 const CONTROL_SIZE = 50;
 
 function RoundButton({ label, icon, isDisabled = false, onPress }) {
-  const styles = useStyles();
   return (
     <Touchable label={label} isDisabled={isDisabled} onPress={() => onPress()}>
       <Gradient variant="accent" style={[styles.button, isDisabled && styles.disabled]}>
@@ -32,15 +26,10 @@ function RoundButton({ label, icon, isDisabled = false, onPress }) {
   );
 }
 
-/** `caption` gives way to a counter as the text nears its limit. */
 export function MessageComposer({ caption, canSend, isReplying, onSend, onStop }) {
-  const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const [savedDraft, saveDraft] = useLocalValue('futureSelf/draft', '');
   const { scheduleSave, flush } = useAutosave(saveDraft, DRAFT_SAVE_INTERVAL_MS);
   const [text, setText] = useState(savedDraft);
-  const length = countCodePoints(text);
-  const lengthError = isBlank(text) ? null : getTextError(text, LIMIT);
 
   function changeText(nextText) {
     setText(nextText);
@@ -55,19 +44,18 @@ export function MessageComposer({ caption, canSend, isReplying, onSend, onStop }
 
   return (
     <>
-      <FieldError message={lengthError} />
       <Row align="flex-end">
-        <TextInput
-          aria-label="Message"
+        <TextField
+          label="Message"
+          isLabelHidden
           placeholder="Ask your future self"
-          value={text}
-          onChangeText={changeText}
           multiline
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accentStrong}
-          style={[styles.input, Boolean(lengthError) && styles.invalid]}
+          value={text}
+          limit={LIMIT}
+          onChangeText={changeText}
+          style={styles.field}
+          boxStyle={styles.box}
+          inputStyle={styles.input}
         />
         {isReplying ? (
           <RoundButton label="Stop" icon="stop" onPress={onStop} />
@@ -75,35 +63,22 @@ export function MessageComposer({ caption, canSend, isReplying, onSend, onStop }
           <RoundButton
             label="Send"
             icon="arrow-up"
-            isDisabled={!canSend || isBlank(text) || Boolean(lengthError)}
+            isDisabled={!canSend || validateText(text, LIMIT) !== null}
             onPress={sendText}
           />
         )}
       </Row>
-      <Text variant="caption" color="textMuted" align="center" isTabular>
-        {length >= COUNTER_MIN_LENGTH
-          ? `${formatNumber(length)}/${formatNumber(LIMIT.max)}`
-          : caption}
+      <Text variant="caption" color="textMuted" align="center">
+        {caption}
       </Text>
     </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  input: {
-    ...textStyles.body,
-    flex: 1,
-    minHeight: CONTROL_SIZE,
-    maxHeight: 138,
-    paddingHorizontal: spacing.base,
-    paddingVertical: 13,
-    borderRadius: CONTROL_SIZE / 2,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-    color: colors.text,
-  },
-  invalid: { borderColor: colors.error },
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+  box: { borderRadius: CONTROL_SIZE / 2, paddingHorizontal: spacing.base },
+  input: { minHeight: CONTROL_SIZE - 2, maxHeight: 114, paddingVertical: 13 },
   button: {
     width: CONTROL_SIZE,
     height: CONTROL_SIZE,
@@ -112,4 +87,4 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   disabled: { opacity: 0.5 },
-}));
+});

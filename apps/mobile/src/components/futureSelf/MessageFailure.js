@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     marginRight: sizes.touchTarget,
     borderBottomLeftRadius: 6,
   },
-  action: { flexGrow: 1, minWidth: '45%' },
+  action: { flexGrow: 1, minWidth: '48%' },
 });

@@ -8,6 +8,7 @@ import { useCheckout, useSubscription } from '../../hooks/useSubscription';
 import { useToday } from '../../hooks/useToday';
 import { selectPremiumSource } from '../../store/purchases';
 import { selectUser } from '../../store/selectors';
+import { spacing } from '../../styles/layout';
 import { ColorSchemeContext } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -20,7 +21,7 @@ import { STORE_DETAILS } from './storeDetails';
 
 function PlanSummary({ title, detail }) {
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.summary}>
       <Text variant="overline" color="accent">
         Premium
       </Text>
@@ -99,6 +100,7 @@ export function MembershipCard() {
           />
         </Row>
       )}
+      {/* The hero is dark in both themes. */}
       <ColorSchemeContext value="dark">
         <CheckoutNotice checkout={checkout} />
       </ColorSchemeContext>
@@ -107,5 +109,6 @@ export function MembershipCard() {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: '45%' },
+  summary: { paddingBottom: spacing.sm },
+  action: { flexGrow: 1, minWidth: '48%' },
 });
