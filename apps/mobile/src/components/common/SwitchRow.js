@@ -6,6 +6,7 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }) 
   const { colors } = useTheme();
   const control = (
     <Switch
+      accessible
       aria-label={rowProps.title}
       value={value}
       disabled={isDisabled}
