@@ -61,7 +61,7 @@ export function PeriodCard() {
         <PeriodHeading {...period} />
         <Row justify="space-between" isWrapping>
           <Column>
-            <Text variant="title">{formatDuration(totalMinutes)}</Text>
+            <Text variant="heading">{formatDuration(totalMinutes)}</Text>
             <Text variant="caption" color="textMuted">
               {period.dateText}
             </Text>
@@ -71,7 +71,7 @@ export function PeriodCard() {
       </Column>
       {period.isLocked ? (
         <PremiumLock
-          title="See where the hours went"
+          title="See the full picture"
           message="Premium splits every week and chapter by focus area."
         />
       ) : (

@@ -19,7 +19,9 @@ const RESERVED_HEIGHT = 470;
 
 function Ring({ targetSeconds, remainingSeconds, isPlaying = false, status, caption, label }) {
   const { colors } = useTheme();
-  const size = clamp(useWindowDimensions().height - RESERVED_HEIGHT, MIN_SIZE, MAX_SIZE);
+  const { height, fontScale } = useWindowDimensions();
+  const minSize = MIN_SIZE * clamp(fontScale, 1, MAX_COMPACT_FONT_SCALE);
+  const size = clamp(height - RESERVED_HEIGHT, minSize, MAX_SIZE);
   const digits = formatCountdown(remainingSeconds);
   const digitStyle = { fontSize: size / digits.length, lineHeight: size / 4 };
 
