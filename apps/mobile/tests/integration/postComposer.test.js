@@ -22,6 +22,12 @@ async function addPhoto({ photoPicker }) {
   await pressAndSettle('Add photo');
 }
 
+async function relaunchOnFeed(services) {
+  screen.unmount();
+  await launchApp(services);
+  await navigateTo('Tabs', { screen: 'Community' });
+}
+
 function listSentIds(createPost) {
   return createPost.mock.calls.map(([{ body }]) => body.id);
 }
@@ -107,14 +113,21 @@ test('a retry after a relaunch reuses the id of the failed attempt', async () =>
   const createPost = mockCreatePost().mockImplementationOnce(respondWithError(503, 'UNKNOWN'));
   const services = await renderComposer({ routes: { 'POST /posts': createPost } });
   await pressAndSettle('Post');
-  screen.unmount();
-  await launchApp(services);
-  await navigateTo('Tabs', { screen: 'Community' });
+  await relaunchOnFeed(services);
 
   await pressAndSettle('Retry');
 
   const [firstId, secondId] = listSentIds(createPost);
   expect(secondId).toBe(firstId);
+});
+
+test('a post that was in flight when the app was killed offers Retry', async () => {
+  const services = await renderComposer({ routes: { 'POST /posts': () => new Promise(() => {}) } });
+  await pressAndSettle('Post');
+
+  await relaunchOnFeed(services);
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
 });
 
 test('a draft whose id was already posted with other text gets a new id', async () => {

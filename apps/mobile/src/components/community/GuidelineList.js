@@ -2,9 +2,8 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../styles/layout';
 import { Card } from '../common/Card';
-import { IconTile } from '../common/IconTile';
+import { DescriptionRow } from '../common/DescriptionRow';
 import { ListCard } from '../common/ListCard';
-import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 
 const GUIDELINES = [
@@ -39,16 +38,8 @@ export function GuidelineList() {
         </Text>
       </Card>
       <ListCard>
-        {GUIDELINES.map(({ icon, title, text }) => (
-          <Row key={title} gap="md" align="flex-start" accessible style={styles.guideline}>
-            <IconTile icon={icon} />
-            <Column isFlexible>
-              <Text variant="bodyMedium">{title}</Text>
-              <Text variant="small" color="textMuted">
-                {text}
-              </Text>
-            </Column>
-          </Row>
+        {GUIDELINES.map((guideline) => (
+          <DescriptionRow key={guideline.title} {...guideline} />
         ))}
       </ListCard>
       <Text variant="small" color="textMuted" selectable style={styles.note}>
@@ -61,6 +52,5 @@ export function GuidelineList() {
 }
 
 const styles = StyleSheet.create({
-  guideline: { paddingVertical: spacing.md },
   note: { paddingHorizontal: spacing.xs },
 });

@@ -6,7 +6,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMember, useMemberBlocking } from '../../hooks/useMembers';
 import { useToday } from '../../hooks/useToday';
 import { radii } from '../../styles/layout';
-import { formatChapterDay } from '../chapters/formatChapterDay';
+import { ChapterDayRow } from '../chapters/ChapterDayRow';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -38,14 +38,7 @@ function MemberCard({ member: { id, displayName, level, chapter } }) {
           <Text color="onHeroMuted">Level {level}</Text>
         </Column>
       </Row>
-      <Row justify="space-between" isWrapping>
-        <Text variant="overline" color="accent">
-          Chapter {chapter.number}
-        </Text>
-        <Text variant="smallStrong" color="onHero">
-          {formatChapterDay(chapter, today)}
-        </Text>
-      </Row>
+      <ChapterDayRow chapter={chapter} />
       <ProgressBar label={`Chapter ${chapter.number}`} fraction={fraction} isOnHero />
     </Card>
   );
