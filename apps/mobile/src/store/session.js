@@ -26,7 +26,9 @@ export function createSessionStore(services) {
     }
 
     async function endSession(account, { isExpired = false, deletion = null } = {}) {
-      account.close();
+      // An expired account stays writable, so that an open editor can save as it unmounts.
+      if (isExpired) account.stopSync();
+      else account.close();
       set({ account: null, isLocked: false, isExpired, deletion });
       await Promise.all([
         removeCredentials(services),
