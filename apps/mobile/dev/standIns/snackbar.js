@@ -19,7 +19,7 @@ function hideSnackbar() {
 export const snackbar = { show: (message) => useSnackbarStore.setState({ message }) };
 
 export function SnackbarHost() {
-  const { message } = useSnackbarStore();
+  const message = useSnackbarStore((state) => state.message);
   const bottom = useSafeAreaInsets().bottom + sizes.tabBar + spacing.md;
 
   useEffect(() => {
