@@ -3,26 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
-import { IconTile } from '../common/IconTile';
+import { IconTextRow } from '../common/IconTextRow';
 import { ListCard } from '../common/ListCard';
 import { Screen } from '../common/Screen';
-import { Column, Row } from '../common/Stack';
-import { Text } from '../common/Text';
+import { Row } from '../common/Stack';
 import { TextButton } from '../common/TextButton';
 import { FutureSelfHero } from './FutureSelfHero';
 
-function Disclosure({ icon, title, text }) {
-  return (
-    <Row gap="md" align="flex-start" accessible style={styles.disclosure}>
-      <IconTile icon={icon} />
-      <Column isFlexible>
-        <Text variant="bodyMedium">{title}</Text>
-        <Text variant="small" color="textMuted">
-          {text}
-        </Text>
-      </Column>
-    </Row>
-  );
+function Disclosure(props) {
+  return <IconTextRow {...props} style={styles.disclosure} />;
 }
 
 export function ConsentRequest({ header, status: { providerName, isSearchEnabled }, onAgree }) {

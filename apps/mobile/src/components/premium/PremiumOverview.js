@@ -1,9 +1,19 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../styles/layout';
+import { IconTextRow } from '../common/IconTextRow';
 import { Logo } from '../common/Logo';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
-import { PremiumBenefits } from './PremiumBenefits';
+
+const BENEFITS = [
+  {
+    icon: 'sparkles-outline',
+    title: 'Future Self',
+    text: 'Knows your habits, journal and goals',
+  },
+  { icon: 'library-outline', title: 'The full library', text: 'Every book and resource' },
+  { icon: 'analytics-outline', title: 'Deeper analytics', text: 'Whole chapters, side by side' },
+];
 
 // On a shorter window the logo and the large title would push the prices out of view.
 const MIN_FULL_SIZE_HEIGHT = 740;
@@ -21,7 +31,11 @@ export function PremiumOverview({ title }) {
           {title}
         </Text>
       </Column>
-      <PremiumBenefits gap={isFullSize ? 'md' : 'sm'} style={styles.benefits} />
+      <Column gap={isFullSize ? 'md' : 'sm'} style={styles.benefits}>
+        {BENEFITS.map((benefit) => (
+          <IconTextRow key={benefit.title} {...benefit} isCompact />
+        ))}
+      </Column>
     </Column>
   );
 }
