@@ -199,10 +199,19 @@ describe('evening reminder', () => {
   test('starts tomorrow when the chosen time has passed', async () => {
     const services = await renderEnabledReminder();
 
-    fireEvent(screen.getByLabelText('Remind me at'), 'change', new Date('2027-03-10T08:30:00'));
+    fireEvent(screen.getByLabelText('Time'), 'change', new Date('2027-03-10T08:30:00'));
     await advanceTime(0);
 
     expect(listScheduled(services)[0].date).toEqual(new Date('2027-03-11T08:30:00'));
+  });
+
+  test('switches back off when notifications are refused', async () => {
+    const { notifications } = await renderAppWithPrompts({ screen: 'Reminders' });
+    notifications.requestPermission.mockResolvedValue('denied');
+
+    await setReminderEnabled(true);
+
+    expect(screen.queryByText('Time')).not.toBeOnTheScreen();
   });
 
   test('is cancelled when switched off', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { respondWithError } from '../support/httpAdapter';
 import { buildEntryRecord, renderAppWithPrompts } from '../support/journal';
 import {
   getEntryInput,
@@ -206,4 +207,15 @@ test('text that the server rejected is offered on the next visit', async () => {
   await pressButton('Add to entry');
 
   expect(getEntryInput()).toHaveDisplayValue('Ran');
+});
+
+test('text typed just before the session expires stays queued', async () => {
+  const syncRoute = jest.fn().mockRejectedValue(new Error('Offline'));
+  const services = await renderEditor({ routes: { 'POST /sync': syncRoute } });
+  typeText('Ran');
+
+  syncRoute.mockImplementation(respondWithError(401, 'SESSION_INVALID'));
+  await changeAppState('active');
+
+  expect(listPendingEdits(services)).toMatchObject([{ body: 'Ran' }]);
 });

@@ -126,3 +126,13 @@ test('journal entry changed on another phone', async ({ phone, page }) => {
   await page.getByText('Changed on another phone').waitFor();
   await captureScreen(page, 'journal-editor-newer-version');
 });
+
+test('journal card and evening reminder', async ({ phone, page }) => {
+  await phone.launch(await createMember());
+  await captureScreen(page, 'journal-card', { scrollFraction: 0.6 });
+  await writeEntry(phone, 'Walk up Pen-y-ghent with the boys.');
+  await captureScreen(page, 'journal-card-written', { scrollFraction: 0.6 });
+  await phone.navigate('Reminders');
+  await page.getByRole('switch', { name: 'Evening reminder' }).click();
+  await captureScreen(page, 'journal-reminder');
+});

@@ -1,22 +1,12 @@
 import { spacing } from '../../styles/layout';
 import { createThemedStyles } from '../../styles/theme';
 import { Card } from '../common/Card';
-import { IconTile } from '../common/IconTile';
-import { Column, Row } from '../common/Stack';
-import { Text } from '../common/Text';
+import { IconTextRow } from '../common/IconTextRow';
 
 export function EditorNotice({ icon, title, message, children }) {
   return (
-    <Card style={useStyles().card}>
-      <Row gap="md" accessible aria-live="polite">
-        <IconTile icon={icon} />
-        <Column isFlexible>
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" color="textMuted">
-            {message}
-          </Text>
-        </Column>
-      </Row>
+    <Card aria-live="polite" style={useStyles().card}>
+      <IconTextRow icon={icon} title={title} text={message} isCompact />
       {children}
     </Card>
   );

@@ -11,9 +11,11 @@ export function JournalReminderSettings() {
   const [reminder, setReminder] = useJournalReminder();
   const { requestPermission } = useNotificationPermission();
 
-  function setIsEnabled(isEnabled) {
+  async function setIsEnabled(isEnabled) {
     setReminder({ ...reminder, isEnabled });
-    if (isEnabled) requestPermission();
+    if (isEnabled && (await requestPermission()) !== 'granted') {
+      setReminder({ ...reminder, isEnabled: false });
+    }
   }
 
   return (
@@ -28,7 +30,7 @@ export function JournalReminderSettings() {
       {reminder.isEnabled && (
         <DateTimeRow
           icon="time-outline"
-          title="Remind me at"
+          title="Time"
           mode="time"
           value={buildLocalInstant(today, reminder.time)}
           onChange={(instant) => setReminder({ ...reminder, time: getTimeOfDay(instant) })}

@@ -10,7 +10,7 @@ export function NewerVersionNotice({ draft, onReload }) {
     <EditorNotice
       icon="phone-portrait-outline"
       title="Changed on another phone"
-      message="If you carry on here, both versions are kept."
+      message="Write on here, and both are kept."
     >
       <Button isCompact variant="muted" label="Show the newer version" onPress={onReload} />
     </EditorNotice>
