@@ -4,14 +4,14 @@ import { IconTile } from './IconTile';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-/** A row of a ListCard whose `text` may run to several lines. */
-export function DescriptionRow({ icon, title, text }) {
+/** An icon tile beside a title and its `text`, padded for a ListCard unless `isCompact`. */
+export function DescriptionRow({ icon, title, text, isCompact = false }) {
   return (
-    <Row gap="md" align="flex-start" accessible style={styles.row}>
+    <Row gap="md" align="flex-start" accessible style={!isCompact && styles.row}>
       <IconTile icon={icon} />
       <Column isFlexible>
         <Text variant="bodyMedium">{title}</Text>
-        <Text variant="small" color="textMuted">
+        <Text variant={isCompact ? 'caption' : 'small'} color="textMuted">
           {text}
         </Text>
       </Column>
@@ -20,5 +20,5 @@ export function DescriptionRow({ icon, title, text }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md },
+  row: { paddingVertical: spacing.sm },
 });

@@ -1,18 +1,12 @@
 import { CONTEXT_ENTRY_COUNT } from '@daystone/domain/futureSelf';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../styles/layout';
 import { Button } from '../common/Button';
-import { IconTextRow } from '../common/IconTextRow';
+import { DescriptionRow } from '../common/DescriptionRow';
 import { ListCard } from '../common/ListCard';
 import { Screen } from '../common/Screen';
 import { Row } from '../common/Stack';
 import { TextButton } from '../common/TextButton';
 import { FutureSelfHero } from './FutureSelfHero';
-
-function Disclosure(props) {
-  return <IconTextRow {...props} style={styles.disclosure} />;
-}
 
 export function ConsentRequest({ header, status: { providerName, isSearchEnabled }, onAgree }) {
   const navigation = useNavigation();
@@ -39,24 +33,24 @@ export function ConsentRequest({ header, status: { providerName, isSearchEnabled
         message="Future Self is an AI. Nothing is shared until you agree, and you can stop at any time."
       />
       <ListCard>
-        <Disclosure
+        <DescriptionRow
           icon="document-text-outline"
           title="What is shared"
           text={`Your messages, identity answers, habits and streaks, chapter intention and last ${CONTEXT_ENTRY_COUNT} journal entries.`}
         />
-        <Disclosure
+        <DescriptionRow
           icon="sparkles-outline"
           title="Who receives it"
           text={`The AI service that writes the replies: ${providerName}. We don’t add your name or contact details.`}
         />
         {isSearchEnabled && (
-          <Disclosure
+          <DescriptionRow
             icon="globe-outline"
             title="Web searches"
             text="Search engines see what it looks up. It’s told to omit personal details."
           />
         )}
-        <Disclosure
+        <DescriptionRow
           icon="lock-closed-outline"
           title="Private to you"
           text="No member can read it. Our team sees a reply only if you report it."
@@ -65,7 +59,3 @@ export function ConsentRequest({ header, status: { providerName, isSearchEnabled
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  disclosure: { paddingVertical: spacing.sm },
-});

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../styles/layout';
-import { IconTextRow } from '../common/IconTextRow';
+import { DescriptionRow } from '../common/DescriptionRow';
 import { Logo } from '../common/Logo';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -33,7 +33,7 @@ export function PremiumOverview({ title }) {
       </Column>
       <Column gap={isFullSize ? 'md' : 'sm'} style={styles.benefits}>
         {BENEFITS.map((benefit) => (
-          <IconTextRow key={benefit.title} {...benefit} isCompact />
+          <DescriptionRow key={benefit.title} {...benefit} isCompact />
         ))}
       </Column>
     </Column>
