@@ -20,7 +20,7 @@ export function isHttpsUrl(text) {
   return HTTPS_URL_PATTERN.test(text);
 }
 
-/** Returns the host of an https `url` without a leading 'www.'. */
+/** Returns the host of an absolute `url` without a leading 'www.'. */
 export function getSiteName(url) {
   return url.split(/[/?#]/)[2].replace(/^www\./, '');
 }

@@ -2,6 +2,7 @@ import { HELPLINE_URL } from '@daystone/domain/futureSelf';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useClearConversation } from '../../hooks/useFutureSelf';
+import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../styles/layout';
 import { ActionSheet } from '../common/ActionSheet';
@@ -9,7 +10,8 @@ import { IconButton } from '../common/IconButton';
 
 /** `consent` is a useFutureSelfConsent result. */
 export function ChatMenu({ consent }) {
-  const { dialogs, links } = useServices();
+  const { dialogs } = useServices();
+  const openWebPage = useOpenWebPage();
   const clearConversation = useClearConversation();
   const [isVisible, setIsVisible] = useState(false);
 
@@ -28,7 +30,7 @@ export function ChatMenu({ consent }) {
       title: 'Talk to a real person',
       subtitle: 'Free, confidential helplines near you',
       icon: 'heart-outline',
-      onPress: () => links.openWebPage(HELPLINE_URL),
+      onPress: () => openWebPage(HELPLINE_URL),
     },
     consent.hasConsented && {
       title: 'Stop sharing',

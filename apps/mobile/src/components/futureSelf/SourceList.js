@@ -1,4 +1,5 @@
-import { useServices } from '../../hooks/useServices';
+import { getSiteName } from '@daystone/domain/library';
+import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 import { roundCorners, sizes, spacing } from '../../styles/layout';
 import { createThemedStyles } from '../../styles/theme';
 import { Icon } from '../common/Icon';
@@ -8,15 +9,16 @@ import { Touchable } from '../common/Touchable';
 
 function SourceLink({ source: { title, url }, number }) {
   const styles = useStyles();
-  const { links, snackbar } = useServices();
-  const siteName = new URL(url).hostname.replace(/^www\./, '');
-
-  function openSource() {
-    links.openWebPage(url).catch(() => snackbar.show({ text: 'That page couldn’t be opened.' }));
-  }
+  const openWebPage = useOpenWebPage();
+  const siteName = getSiteName(url);
 
   return (
-    <Touchable role="link" label={`${title}, ${siteName}`} onPress={openSource} style={styles.link}>
+    <Touchable
+      role="link"
+      label={`${title}, ${siteName}`}
+      onPress={() => openWebPage(url)}
+      style={styles.link}
+    >
       <Text variant="smallStrong" color="accentText" isTabular>
         {number}
       </Text>

@@ -11,7 +11,7 @@ import { LibraryCover } from '../../components/library/LibraryCover';
 import { formatAuthors, formatItemCaption } from '../../components/library/libraryDisplay';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLibraryItem } from '../../hooks/useLibrary';
-import { useServices } from '../../hooks/useServices';
+import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 import { spacing } from '../../styles/layout';
 
 const COVER_WIDTH = 180;
@@ -74,17 +74,13 @@ function ItemDetails({ item }) {
 
 function LinkButton({ url }) {
   const isOnline = useIsOnline();
-  const { links, snackbar } = useServices();
-  const openLink = () =>
-    links
-      .openWebPage(url)
-      .catch(() => snackbar.show({ text: 'Couldn’t open a browser for that link.' }));
+  const openWebPage = useOpenWebPage();
   return (
     <Button
       label={`Open ${getSiteName(url)}`}
       icon="open-outline"
       isDisabled={!isOnline}
-      onPress={openLink}
+      onPress={() => openWebPage(url)}
     />
   );
 }
