@@ -12,6 +12,7 @@ test('staff publish a Pocket and a meet-up in the venue’s time zone', async ({
   await launchAdminSection(phone, staff, /^Pockets,/);
   await phone.pressButton('New Pocket');
   await page.getByLabel('Name').fill('Kansai Pocket');
+  await phone.pressButton('Town or city, Choose one');
   await page.getByLabel('Search for its town or city').fill('kyoto');
   await page.getByRole('button', { name: /^Kyoto,/ }).click();
   await phone.pressButton('Publish Pocket');

@@ -4,14 +4,17 @@ import {
   POCKET_RADIUS_RANGE_KM,
 } from '@daystone/domain/pockets';
 import { pick } from 'es-toolkit';
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { deletePocket, savePocket } from '../../api/pockets';
 import { EditorScreen } from '../../components/admin/EditorScreen';
 import { FormChips, FormSection, FormTextField } from '../../components/admin/FormFields';
 import { CitySearch } from '../../components/cities/CitySearch';
+import { FieldError } from '../../components/common/FieldError';
 import { ListRow } from '../../components/common/ListRow';
+import { Sheet } from '../../components/common/Sheet';
+import { Column } from '../../components/common/Stack';
 import { Text } from '../../components/common/Text';
-import { TextButton } from '../../components/common/TextButton';
 import { LandscapeHero } from '../../components/meetups/LandscapeHero';
 import { formatCount } from '../../utils/formatNumbers';
 
@@ -51,38 +54,36 @@ function PocketPreview({ pocketId = '' }) {
   );
 }
 
+/** The search has its own sheet, because in the form the keyboard would cover its results. */
 function CentreField() {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {
     field: { value: centre, onChange },
     fieldState: { error },
-  } = useController({
-    name: 'centre',
-    rules: { required: 'Search for a town and pick it from the list.' },
-  });
+  } = useController({ name: 'centre', rules: { required: 'Choose the town at its centre.' } });
 
-  if (!centre) {
-    return (
-      <CitySearch
-        label="Search for its town or city"
-        error={error?.message}
-        onSelect={({ name, lat, lng }) => onChange({ city: name, lat, lng })}
-      />
-    );
+  function selectCity({ name, lat, lng }) {
+    setIsSheetVisible(false);
+    onChange({ city: name, lat, lng });
   }
+
   return (
-    <ListRow
-      icon="location-outline"
-      title={centre.city}
-      subtitle={`${centre.lat}, ${centre.lng}`}
-      trailing={
-        <TextButton
-          label="Change"
-          accessibilityLabel="Change centre"
-          isCompact
-          onPress={() => onChange(null)}
-        />
-      }
-    />
+    <Column>
+      <ListRow
+        icon="location-outline"
+        title={centre?.city ?? 'Town or city'}
+        subtitle={centre ? `${centre.lat}, ${centre.lng}` : 'Choose one'}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <FieldError message={error?.message} />
+      <Sheet
+        title="The Pocket’s centre"
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <CitySearch label="Search for its town or city" autoFocus onSelect={selectCity} />
+      </Sheet>
+    </Column>
   );
 }
 
