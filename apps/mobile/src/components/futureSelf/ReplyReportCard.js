@@ -1,4 +1,5 @@
 import { getLocalDate } from '@daystone/domain/dates';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCloseReplyReport } from '../../hooks/useReplyReports';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
@@ -13,6 +14,7 @@ import { SourceList } from './SourceList';
 
 export function ReplyReportCard({ report }) {
   const { dialogs } = useServices();
+  const isOnline = useIsOnline();
   const today = useToday();
   const closing = useCloseReplyReport(report.id);
   const reason = REPORT_REASON_DETAILS[report.reason];
@@ -44,6 +46,7 @@ export function ReplyReportCard({ report }) {
           icon="checkmark"
           isCompact
           isLoading={closing.isPending}
+          isDisabled={!isOnline}
           onPress={confirmClose}
         />
       </Column>

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useAccountState } from '../../hooks/useAccount';
 import { useFreeYearProgress } from '../../hooks/useFreeYearProgress';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { useCheckout, useSubscription } from '../../hooks/useSubscription';
 import { useToday } from '../../hooks/useToday';
@@ -51,6 +52,7 @@ function ManageButton({ store }) {
 export function MembershipCard() {
   const navigation = useNavigation();
   const { billing } = useServices();
+  const isOnline = useIsOnline();
   const today = useToday();
   const user = useAccountState(selectUser);
   const source = useAccountState(selectPremiumSource);
@@ -95,6 +97,7 @@ export function MembershipCard() {
             variant="onHero"
             isCompact
             isLoading={checkout.isBusy}
+            isDisabled={!isOnline}
             onPress={checkout.startRestore}
             style={styles.action}
           />
