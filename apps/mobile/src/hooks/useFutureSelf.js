@@ -12,6 +12,7 @@ import {
   removeUnansweredMessage,
   selectUnansweredMessages,
   sendMessage,
+  stopReply,
 } from '../store/futureSelf';
 import { getTimeZone } from '../utils/timeZone';
 import { useAccount, useAccountState } from './useAccount';
@@ -59,27 +60,35 @@ export function useFutureSelfStatus() {
 
 /** Consent covers the recipients in `status`, and is asked again when they change. */
 export function useFutureSelfConsent(status) {
+  const account = useAccount();
   const [consent, setConsent] = useLocalValue('futureSelf/consent');
   const { providerName, isSearchEnabled } = status ?? {};
+
+  function withdrawConsent() {
+    // A message that is waiting for a sync or a reconnect would still be sent.
+    stopReply(account);
+    setConsent(null);
+  }
+
   return {
     hasConsented:
       consent !== null &&
       consent.providerName === providerName &&
       consent.isSearchEnabled === isSearchEnabled,
     giveConsent: () => setConsent({ providerName, isSearchEnabled }),
-    withdrawConsent: () => setConsent(null),
+    withdrawConsent,
   };
 }
 
-export function useActiveExchange() {
-  return useStore(getReplyStore(useAccount()), (state) => state.activeExchange);
+export function useIsReplying() {
+  return useStore(getReplyStore(useAccount()), (state) => state.activeExchange !== null);
 }
 
 /** Returns a usePagedQuery result whose `items` also hold unanswered messages, newest first. */
 export function useConversation() {
   const account = useAccount();
   const queryClient = useQueryClient();
-  const activeExchange = useActiveExchange();
+  const activeExchange = useStore(getReplyStore(account), (state) => state.activeExchange);
   const keptMessages = useAccountState(selectUnansweredMessages);
   const history = usePagedQuery({
     queryKey: EXCHANGES_KEY,
@@ -127,7 +136,7 @@ export function useMessageActions() {
     sendQuestion: (question) => submitMessage({ id: randomUUID(), question: question.trim() }),
     retryMessage: submitMessage,
     discardMessage: ({ id }) => removeUnansweredMessage(account, id),
-    stopReply: () => getReplyStore(account).getState().stopController?.abort(),
+    stopReply: () => stopReply(account),
   };
 }
 

@@ -37,6 +37,10 @@ export const getReplyStore = memoizeByIdentity(() =>
   createStore(() => ({ activeExchange: null, stopController: null })),
 );
 
+export function stopReply(account) {
+  getReplyStore(account).getState().stopController?.abort();
+}
+
 /** The server builds the context from its own records, so pending edits have to reach it first. */
 async function drainOutbox(account, stopSignal) {
   if (account.store.getState().pendingCount === 0) return;

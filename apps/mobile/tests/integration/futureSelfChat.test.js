@@ -91,6 +91,24 @@ test('Stop keeps the text so far and marks the reply as stopped', async () => {
   expect(screen.getByText('Stopped')).toBeOnTheScreen();
 });
 
+test('the history cannot be cleared during a reply', async () => {
+  await askQuestion();
+
+  await pressButton('Conversation options');
+
+  expect(screen.getByRole('button', { name: 'Clear history' })).toBeDisabled();
+});
+
+test('Stop sharing stops the reply in progress', async () => {
+  const { frames, waitForFrame } = await askQuestion();
+  await pressButton('Conversation options');
+
+  await pressButton(/^Stop sharing/);
+  await waitForFrame('stop');
+
+  expect(frames.at(-1)).toEqual({ type: 'stop' });
+});
+
 test('is still waiting after 29 seconds of silence', async () => {
   await askQuestion();
 

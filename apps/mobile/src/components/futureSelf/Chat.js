@@ -1,4 +1,4 @@
-import { useActiveExchange, useConversation, useMessageActions } from '../../hooks/useFutureSelf';
+import { useConversation, useIsReplying, useMessageActions } from '../../hooks/useFutureSelf';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatCount } from '../../utils/formatNumbers';
 import { OfflineBanner } from '../common/OfflineBanner';
@@ -17,7 +17,7 @@ function getCaption(messagesLeft) {
 export function Chat({ header, messagesLeft }) {
   const isOnline = useIsOnline();
   const conversation = useConversation();
-  const isReplying = useActiveExchange() !== null;
+  const isReplying = useIsReplying();
   const { sendQuestion, stopReply } = useMessageActions();
   const canSend = isOnline && !isReplying && messagesLeft > 0;
 

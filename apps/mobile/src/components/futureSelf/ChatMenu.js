@@ -1,7 +1,8 @@
 import { HELPLINE_URL } from '@daystone/domain/futureSelf';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useClearConversation } from '../../hooks/useFutureSelf';
+import { useClearConversation, useIsReplying } from '../../hooks/useFutureSelf';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../styles/layout';
@@ -12,6 +13,8 @@ import { IconButton } from '../common/IconButton';
 export function ChatMenu({ consent }) {
   const { dialogs } = useServices();
   const openWebPage = useOpenWebPage();
+  const isOnline = useIsOnline();
+  const isReplying = useIsReplying();
   const clearConversation = useClearConversation();
   const [isVisible, setIsVisible] = useState(false);
 
@@ -38,7 +41,14 @@ export function ChatMenu({ consent }) {
       icon: 'lock-closed-outline',
       onPress: consent.withdrawConsent,
     },
-    { title: 'Clear history', icon: 'trash-outline', isDestructive: true, onPress: confirmClear },
+    {
+      title: 'Clear history',
+      icon: 'trash-outline',
+      isDestructive: true,
+      // A reply in progress is stored when it ends, so it would outlive the cleared history.
+      isDisabled: !isOnline || isReplying,
+      onPress: confirmClear,
+    },
   ];
 
   return (
