@@ -14,6 +14,7 @@ import {
   sendMessage,
   stopReply,
 } from '../store/futureSelf';
+import { limitPages, prependPageItem } from '../utils/pagedData';
 import { getTimeZone } from '../utils/timeZone';
 import { useAccount, useAccountState } from './useAccount';
 import { useLocalValue } from './useLocalValue';
@@ -24,15 +25,6 @@ import { useToday } from './useToday';
 const STATUS_KEY = ['futureSelf', 'status'];
 const EXCHANGES_KEY = ['futureSelf', 'exchanges'];
 const EMPTY_HISTORY = { pages: [{ items: [], nextCursor: null }], pageParams: [null] };
-
-function prependExchange({ pages: [firstPage, ...laterPages], pageParams }, exchange) {
-  const items = uniqBy([exchange, ...firstPage.items], ({ id }) => id);
-  return { pages: [{ ...firstPage, items }, ...laterPages], pageParams };
-}
-
-function keepFirstPage(history) {
-  return history && { pages: history.pages.slice(0, 1), pageParams: [null] };
-}
 
 /** Places each message by its time. The exchanges keep their order, whatever the phone's clock says. */
 function mergeMessages(exchanges, messages) {
@@ -97,7 +89,10 @@ export function useConversation() {
   });
 
   // A refetch reads every cached page, so the older ones are dropped on leaving.
-  useEffect(() => () => void queryClient.setQueryData(EXCHANGES_KEY, keepFirstPage), [queryClient]);
+  useEffect(
+    () => () => void queryClient.setQueryData(EXCHANGES_KEY, (data) => limitPages(data, 1)),
+    [queryClient],
+  );
 
   // The server finishes a reply whose connection was lost.
   const [answeredMessages, unansweredMessages] = partition(keptMessages, (message) =>
@@ -122,7 +117,7 @@ export function useMessageActions() {
   async function onExchange(exchange) {
     await queryClient.cancelQueries({ queryKey: EXCHANGES_KEY });
     queryClient.setQueryData(EXCHANGES_KEY, (history = EMPTY_HISTORY) =>
-      prependExchange(history, exchange),
+      prependPageItem(history, exchange),
     );
     AccessibilityInfo.announceForAccessibility(exchange.reply);
   }
