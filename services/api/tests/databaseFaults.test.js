@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createMember } from './support/clients.js';
+import { waitUntilBlocked } from './support/locks.js';
 import {
   buildChange,
   buildHabitData,
@@ -17,20 +18,12 @@ const app = await createTestApp({
 });
 await app.db.raw("alter table habits add check (name <> 'Private habit name')");
 
-async function waitUntilRequestIsBlocked() {
-  const blockedBackends = app
-    .db('pgStatActivity')
-    .where({ waitEventType: 'Lock' })
-    .whereRaw('datname = current_database()');
-  while (!(await blockedBackends.clone().first('pid')));
-}
-
 /** Holds the user's row lock so that the sync blocks, then terminates every other connection. */
 async function syncWithTerminatedConnections(member, mutations) {
   const { response } = await app.db.transaction(async (trx) => {
     await trx('users').where({ id: member.user.id }).forUpdate();
     const pendingResponse = member.sync(mutations);
-    await waitUntilRequestIsBlocked();
+    await waitUntilBlocked(app.db);
     await trx.raw(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
       where datname = current_database() and pid <> pg_backend_pid() and backend_type = 'client backend'`);
     return { response: pendingResponse };

@@ -28,7 +28,8 @@ export function listOwnBlocks(db, blockerId) {
   return db('blocks').where({ blockerId }).orderBy('sequence').select('blockedId');
 }
 
+/** Posts go first, which is the lock order of deleting a single post with its comments. */
 export async function deleteOwnContent(db, authorId) {
-  await db('comments').where({ authorId }).delete();
   await db('posts').where({ authorId }).delete();
+  await db('comments').where({ authorId }).delete();
 }

@@ -13,6 +13,11 @@ export function findMember(db, { userId, viewerId }) {
     });
 }
 
+/** The lock blocks only the deletion of the user. */
+export function lockMemberForReference(trx, userId) {
+  return trx('users').where({ id: userId }).forKeyShare().first('id');
+}
+
 export function listSuspendedMembers(db, { cursor, limit }) {
   const query = db('users')
     .whereNotNull('suspendedAt')

@@ -7,6 +7,7 @@ import { NotFoundError } from '../errors.js';
 import { convertImage } from './imageConversion.js';
 import { enforceRateLimit } from './rateLimits.js';
 import { assertNotSuspended } from './suspensions.js';
+import { runUserTransaction } from './users.js';
 
 const UNATTACHED_IMAGE_LIFETIME_MS = DAY_MS;
 
@@ -21,14 +22,22 @@ function buildNotFoundError(key) {
 /** Converts and stores the image in the Buffer `content`. Returns its key. */
 export async function storeImage(db, { user, content, mediaDirectory }) {
   assertNotSuspended(user);
-  await enforceRateLimit(db, { userId: user.id, action: 'upload' });
+  const userId = user.id;
+  await runUserTransaction(db, userId, (trx) =>
+    enforceRateLimit(trx, { userId, action: 'upload' }),
+  );
   const { jpeg, width, height } = await convertImage(content);
   const key = randomUUID();
 
   // The row goes first, so that the cleanup also finds a file whose write was interrupted.
-  await insertImage(db, { key, ownerId: user.id, width, height });
+  await runUserTransaction(db, userId, (trx) =>
+    insertImage(trx, { key, ownerId: userId, width, height }),
+  );
   await mkdir(mediaDirectory, { recursive: true });
-  await writeFile(buildImagePath(mediaDirectory, key), jpeg, { flush: true });
+  // Without the lock, the file could appear after an account deletion had tried to remove it.
+  await runUserTransaction(db, userId, () =>
+    writeFile(buildImagePath(mediaDirectory, key), jpeg, { flush: true }),
+  );
   return key;
 }
 

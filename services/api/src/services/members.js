@@ -1,7 +1,8 @@
 import { calculateLevel } from '@daystone/domain/xp';
 import { insertBlock } from '../db/blocks.js';
-import { findMember } from '../db/members.js';
+import { findMember, lockMemberForReference } from '../db/members.js';
 import { BadRequestError, NotFoundError } from '../errors.js';
+import { runUserTransaction } from './users.js';
 
 export async function getMember(db, { userId, viewerId }) {
   const member = await findMember(db, { userId, viewerId });
@@ -13,10 +14,13 @@ export async function getMember(db, { userId, viewerId }) {
   };
 }
 
-export async function blockMember(db, { blockerId, blockedId }) {
-  const member = await getMember(db, { userId: blockedId, viewerId: blockerId });
-  if (member.id === blockerId) {
-    throw new BadRequestError('SELF_BLOCK', `userId ${blockedId} is the signed-in user`);
-  }
-  await insertBlock(db, { blockerId, blockedId });
+export function blockMember(db, { blockerId, blockedId }) {
+  return runUserTransaction(db, blockerId, async (trx) => {
+    await lockMemberForReference(trx, blockedId);
+    const member = await getMember(trx, { userId: blockedId, viewerId: blockerId });
+    if (member.id === blockerId) {
+      throw new BadRequestError('SELF_BLOCK', `userId ${blockedId} is the signed-in user`);
+    }
+    await insertBlock(trx, { blockerId, blockedId });
+  });
 }

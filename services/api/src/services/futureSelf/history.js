@@ -2,6 +2,7 @@ import { buildExchangeQuery, findExchange } from '../../db/aiMessages.js';
 import { buildReplyReportQuery, upsertReplyReport } from '../../db/aiReports.js';
 import { fetchPage } from '../../db/pagination.js';
 import { NotFoundError } from '../../errors.js';
+import { runUserTransaction } from '../users.js';
 
 export function listExchanges(db, { userId, cursor, limit }) {
   return fetchPage(buildExchangeQuery(db, { userId, cursor }), { limit });
@@ -14,7 +15,9 @@ export async function reportReply(db, { userId, exchangeId, reason }) {
     throw new NotFoundError('EXCHANGE_NOT_FOUND', `Exchange ${exchangeId} does not exist`);
   }
   const { reply, sources } = exchange;
-  await upsertReplyReport(db, { userId, exchangeId, reason, reply, sources });
+  await runUserTransaction(db, userId, (trx) =>
+    upsertReplyReport(trx, { userId, exchangeId, reason, reply, sources }),
+  );
 }
 
 export function listReplyReports(db, { cursor, limit }) {
