@@ -131,6 +131,15 @@ test('counts the whole of a streak of several years', async () => {
   assert.equal((await fetchContext(member)).habits[0].streak, 1095);
 });
 
+test('answers a member whose habit schedule starts in the year 1000', async () => {
+  const member = await createMemberOnDay30();
+  await createHabit(member, { scheduleHistory: [{ startDate: '1000-06-01', days: [] }] });
+
+  const frames = await askQuestion(member);
+
+  assert.equal(frames.at(-1).type, 'done');
+});
+
 test('sends the last six exchanges in order', async () => {
   const member = await createPremiumMember();
   for (const text of ['1', '2', '3', '4', '5', '6', '7']) await askQuestion(member, { text });

@@ -4,8 +4,15 @@ export function findActiveChapter(db, userId) {
     .first('number', 'intention', 'startDate');
 }
 
+/** Each habit has a `firstCheckDate`, which is null when it has never been checked. */
 export function listActiveHabits(db, userId) {
-  return db('habits').where({ userId, deleted: false, archived: false }).orderBy('sortOrder');
+  const firstCheckDate = db('habitChecks')
+    .where({ userId, habitId: db.ref('habits.id') })
+    .min('date');
+  return db('habits')
+    .where({ userId, deleted: false, archived: false })
+    .orderBy('sortOrder')
+    .select('id', 'name', 'paused', 'scheduleHistory', { firstCheckDate });
 }
 
 /** Lists `{ habitId, dates }` for the checks of `habitIds` from `startDate` on. */

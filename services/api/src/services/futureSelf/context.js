@@ -1,5 +1,5 @@
 import { getChapterDayNumber } from '@daystone/domain/chapters';
-import { addDays, listDates } from '@daystone/domain/dates';
+import { addDays, getLaterDate, listDates } from '@daystone/domain/dates';
 import { CONTEXT_ENTRY_COUNT, CONTEXT_ENTRY_LENGTH } from '@daystone/domain/futureSelf';
 import { buildIdentityProfile } from '@daystone/domain/identity';
 import {
@@ -17,6 +17,15 @@ import { loadIdentity } from '../identity.js';
 
 const FIRST_WINDOW_DAYS = 60;
 const WINDOW_GROWTH_FACTOR = 8;
+
+/** Dates before the first check add nothing to a streak, and a schedule can start in any year. */
+function trimSchedule(habit, firstDate) {
+  const scheduleHistory = habit.scheduleHistory.map(({ startDate, days }) => ({
+    startDate: getLaterDate(startDate, firstDate),
+    days,
+  }));
+  return { ...habit, scheduleHistory };
+}
 
 function canStreakStartBefore(startDate, { habit, checkedDates, today }) {
   const isMissed = (date) => getHabitDayStatus({ habit, checkedDates, date, today }) === 'missed';
@@ -46,7 +55,9 @@ async function loadCheckedDates(db, { userId, habits, today }) {
 }
 
 async function loadHabits(db, { userId, today }) {
-  const habits = await listActiveHabits(db, userId);
+  const habits = (await listActiveHabits(db, userId)).map((habit) =>
+    trimSchedule(habit, habit.firstCheckDate ?? today),
+  );
   const datesByHabitId = await loadCheckedDates(db, { userId, habits, today });
   return habits.map((habit) => {
     const checkedDates = datesByHabitId.get(habit.id);
