@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createMember } from './support/clients.js';
-import { listRecordData } from './support/mutations.js';
+import { createHabit, listRecordData } from './support/mutations.js';
 import { createTestApp } from './support/testApp.js';
 
 const PROFILE = { displayName: 'Marcus', intention: 'Get fit', timeZone: 'UTC' };
@@ -22,6 +22,16 @@ test('Chapter 1 starts on the local date of the given time zone', async (t) => {
   });
 
   assert.equal(body.chapter.startDate, '2027-03-09');
+});
+
+test('a check without timeZone uses the time zone given at onboarding', async (t) => {
+  t.mock.timers.enable({ apis: ['Date'], now: new Date('2027-03-10T20:00:00Z') });
+  const member = await createNewUser();
+  await member.post('/onboarding', { ...PROFILE, timeZone: 'Pacific/Auckland' });
+
+  const { body } = await member.put(`/habits/${await createHabit(member)}/checks/2027-03-11`);
+
+  assert.deepEqual(body, { status: 'applied', xpTotal: 10 });
 });
 
 test('concurrent requests create one chapter', async () => {

@@ -10,7 +10,10 @@ import { setHabitCheck } from '../services/habitChecks.js';
 
 const checkRouteSchema = {
   params: buildObjectSchema({ habitId: uuidSchema, date: dateSchema }),
-  querystring: buildObjectSchema({}, { timeZone: { ...timeZoneSchema, default: 'UTC' } }),
+  querystring: buildObjectSchema(
+    {},
+    { timeZone: { ...timeZoneSchema, description: 'Defaults to the one given at onboarding' } },
+  ),
   response: {
     200: buildObjectSchema({
       status: buildEnumSchema(['applied', 'superseded']),

@@ -40,12 +40,17 @@ export default async function registerLeaderboardRoutes(app) {
       summary: "Read a period's top scores and the user's own rank",
       querystring: buildObjectSchema(
         { period: buildEnumSchema(LEADERBOARD_PERIODS) },
-        { date: { ...dateSchema, description: 'Any date in the period; today in UTC by default' } },
+        {
+          date: {
+            ...dateSchema,
+            description: 'Any date in the period; defaults to today in the onboarding time zone',
+          },
+        },
       ),
       response: { 200: leaderboardSchema },
     },
     handler({ user, query }) {
-      const { period, date = getDateInTimeZone(new Date(), 'UTC') } = query;
+      const { period, date = getDateInTimeZone(new Date(), user.timeZone) } = query;
       return getLeaderboard(app.db, { user, period, date });
     },
   });

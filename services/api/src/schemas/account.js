@@ -8,6 +8,7 @@ import {
   dateTimeSchema,
   latitudeSchema,
   longitudeSchema,
+  timeZoneSchema,
 } from './common.js';
 import { anyDataSchema } from './sync.js';
 import { displayNameSchema, userSchema } from './user.js';
@@ -28,6 +29,7 @@ export const profileUpdateSchema = {
 export const accountExportSchema = buildObjectSchema({
   exportedAt: dateTimeSchema,
   user: userSchema,
+  timeZone: timeZoneSchema,
   identity: { ...anyDataSchema, description: 'Roles and patterns are lists of strings' },
   records: {
     type: 'object',

@@ -22,6 +22,7 @@ async function readAccount(trx, user) {
   return {
     exportedAt: new Date(),
     user: serializeUser(user),
+    timeZone: user.timeZone,
     identity: buildIdentityProfile(await loadIdentity(trx, user.id)),
     records: await exportRecords(trx, user.id),
     community: {

@@ -8,7 +8,7 @@ export function setHabitCheck(db, { userId, habitId, date, timeZone, isChecked }
     const mutation = {
       id: randomUUID(),
       updatedAt: new Date().toISOString(),
-      timeZone,
+      timeZone: timeZone ?? user.timeZone,
       changes: [{ type: 'habitCheck', deleted: !isChecked, data: { habitId, date } }],
     };
     const status = await applyMutation(trx, { user, deviceId: 'server', mutation });

@@ -12,7 +12,11 @@ export function completeOnboarding(db, { userId, profile, now }) {
 
     const { displayName, intention, timeZone } = profile;
     assertNoSlur(displayName, 'displayName');
-    setUserFields(user, { displayName: normalizeLine(displayName), ...normalizeHomeArea(profile) });
+    setUserFields(user, {
+      displayName: normalizeLine(displayName),
+      timeZone,
+      ...normalizeHomeArea(profile),
+    });
     const startDate = getDateInTimeZone(now, timeZone);
     const chapter = await startChapter(trx, { user, number: 1, intention, startDate });
     return { user: serializeUser(user), chapter };

@@ -39,7 +39,7 @@ export function serveConnection(dependencies, { socket, bearerToken, activeRepli
       const stopSignal = stopController.signal;
       const { sources } = await answerMessage(dependencies, {
         user,
-        message,
+        message: { ...message, timeZone: message.timeZone ?? user.timeZone },
         stopSignal,
         sendFrame,
       });

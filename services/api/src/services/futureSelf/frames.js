@@ -15,7 +15,7 @@ import { compileJsonValidator } from '../../schemas/validators.js';
 
 const isClientFrame = compileJsonValidator(clientFrameSchema);
 
-function normalizeMessage({ type, id = randomUUID(), timeZone = 'UTC', ...frame }) {
+function normalizeMessage({ type, id = randomUUID(), timeZone, ...frame }) {
   const text = sanitizeText(frame.text).trim();
   const limit = TEXT_LIMITS.futureSelfMessage;
   const violation = validateText(text, limit);
