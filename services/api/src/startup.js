@@ -1,5 +1,5 @@
 import closeWithGrace from 'close-with-grace';
-import { deleteExpiredCredentials } from './db/credentials.js';
+import { deleteExpiredRows } from './db/expiredRows.js';
 import { removeAbandonedImages } from './services/media.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -32,7 +32,7 @@ export function exitWithStartupError(error) {
 }
 
 async function runCleanup({ db, config }) {
-  await deleteExpiredCredentials(db);
+  await deleteExpiredRows(db);
   await removeAbandonedImages(db, config.MEDIA_DIRECTORY);
 }
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays } from '@daystone/domain/dates';
+import { addDays, DAY_MS } from '@daystone/domain/dates';
+import { deleteExpiredRows } from '../src/db/expiredRows.js';
 import { createMember } from './support/clients.js';
 import {
   buildChange,
@@ -22,6 +23,12 @@ async function createMemberWithHabit(overrides) {
 
 function buildCheck(habitId, date, overrides) {
   return buildMutation([buildChange('habitCheck', { habitId, date })], overrides);
+}
+
+async function runCleanupAtAge({ id }, ageInDays) {
+  const createdAt = new Date(Date.now() - ageInDays * DAY_MS);
+  await app.db('mutationResults').where({ id }).update({ createdAt });
+  await deleteExpiredRows(app.db);
 }
 
 function buildUncheck(habitId, date, overrides) {
@@ -112,3 +119,19 @@ test('xpTotal equals the sum of checks after 200 concurrent checks and unchecks'
   const checks = listRecordData(await member.sync(), 'habitCheck');
   assert.equal(await getXpTotal(member), checks.length * 10);
 });
+
+for (const [ageInDays, expectedStatus] of [
+  [179, 'applied'],
+  [181, 'superseded'],
+]) {
+  test(`a removed check that is replayed after ${ageInDays} days reports ${expectedStatus} and no XP`, async () => {
+    const { member, habitId } = await createMemberWithHabit();
+    const check = buildCheck(habitId, today, { updatedAt: `${today}T00:00:00Z` });
+    await member.sync([check, buildUncheck(habitId, today)]);
+    await runCleanupAtAge(check, ageInDays);
+
+    const { results } = await member.sync([check]);
+
+    assert.deepEqual([results[0].status, await getXpTotal(member)], [expectedStatus, 0]);
+  });
+}
