@@ -66,3 +66,14 @@ test('a habit cannot refer to the focus area of another user', async () => {
 
   assert.equal(results[0].code, 'FOCUS_AREA_NOT_FOUND');
 });
+
+test('a record belongs to its sender, whatever userId it names', async () => {
+  const { owner, otherMember } = await createTwoMembers();
+  const focusArea = { id: randomUUID(), name: 'Study', color: '#3E8E86', archived: false };
+
+  const response = await otherMember.sync([
+    buildMutation([buildChange('focusArea', { ...focusArea, userId: owner.user.id })]),
+  ]);
+
+  assert.deepEqual(listRecordData(response, 'focusArea'), [focusArea]);
+});

@@ -8,6 +8,7 @@ import {
   dateTimeSchema,
   stringSchema,
   timeZoneSchema,
+  uuidSchema,
 } from './common.js';
 
 // The largest mutation changes every map item and adds the "Uncategorised" category.
@@ -24,6 +25,18 @@ export const unvalidatedMutationSchema = {
   required: ['id'],
   properties: { id: identifierSchema },
 };
+
+/**
+ * Returns the `dataSchema` and `dataFields` of a record type whose incoming `data` may also have a
+ * `userId`. The session decides the owner, so that value is ignored and never returned.
+ */
+export function allowUserId(schema) {
+  const userId = { ...uuidSchema, description: 'Ignored and never returned' };
+  return {
+    dataSchema: { ...schema, properties: { ...schema.properties, userId } },
+    dataFields: Object.keys(schema.properties),
+  };
+}
 
 /** The `data` of a tombstone: the record's key. Other properties are ignored. */
 export function buildKeySchema({ dataSchema, keyFields }) {

@@ -9,6 +9,7 @@ import {
   dateTimeSchema,
   uuidSchema,
 } from '../../../schemas/common.js';
+import { allowUserId } from '../../../schemas/sync.js';
 import { assertFocusAreaExists } from '../assertions.js';
 
 const dataSchema = buildObjectSchema(
@@ -52,7 +53,7 @@ export default {
   type: 'deepWorkSession',
   table: 'deep_work_sessions',
   keyFields: ['id'],
-  dataSchema,
+  ...allowUserId(dataSchema),
   save: saveSession,
   remove: (trx, change) => updateSyncedRow(trx, { ...change, fields: { deleted: true } }),
 };
