@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertNoSlur } from '../src/services/slurScreening.js';
+import { assertNoSlurInBody, assertNoSlurInName } from '../src/services/slurScreening.js';
 
 const ALLOWED_TEXTS = [
   'Bloody hell, that was a shit week, but I got off my arse.',
@@ -14,6 +14,17 @@ const ALLOWED_TEXTS = [
   'From Niger and Nigeria to Montenegro and Terengganu.',
   'Nigel Fagan sniggered about my niggling knee last night.',
   'This is who really matters.',
+  'Well done, Kike! See you and Thorndyke in Åbo.',
+];
+
+const REAL_NAMES = [
+  'Van Dyke',
+  'greg dyke',
+  'LYNDON DYKES',
+  'Kike García',
+  'Abo Bakr',
+  'Del Negro',
+  'Tom Fagg',
 ];
 
 const REFUSED_TEXTS = [
@@ -24,18 +35,29 @@ const REFUSED_TEXTS = [
   'retaaarddd',
   'rétard',
   'f4gg0t',
+  'you dyke',
   '💪 tranny 💪',
   '𝐫𝐞𝐭𝐚𝐫𝐝',
 ];
 
 for (const text of ALLOWED_TEXTS) {
   test(`allows "${text}"`, () => {
-    assert.doesNotThrow(() => assertNoSlur(text, 'body'));
+    assert.doesNotThrow(() => assertNoSlurInBody(text));
   });
 }
 
 for (const [index, text] of REFUSED_TEXTS.entries()) {
   test(`refuses the slur at index ${index}`, () => {
-    assert.throws(() => assertNoSlur(text, 'body'), { code: 'SLUR_DETECTED' });
+    assert.throws(() => assertNoSlurInBody(text), { code: 'SLUR_DETECTED' });
   });
 }
+
+for (const name of REAL_NAMES) {
+  test(`allows the name ${name}`, () => {
+    assert.doesNotThrow(() => assertNoSlurInName(name));
+  });
+}
+
+test('refuses a slur that starts like a real name', () => {
+  assert.throws(() => assertNoSlurInName('Fagg0t'), { code: 'SLUR_DETECTED' });
+});

@@ -7,7 +7,7 @@ import { deleteImages } from '../db/images.js';
 import { ConflictError, ForbiddenError } from '../errors.js';
 import { removeImageFiles } from './media.js';
 import { enforceRateLimit } from './rateLimits.js';
-import { assertNoSlur } from './slurScreening.js';
+import { assertNoSlurInBody } from './slurScreening.js';
 import { assertNotSuspended } from './suspensions.js';
 import { runUserTransaction } from './users.js';
 
@@ -32,7 +32,7 @@ export function serializeImage({ imageKey, imageWidth, imageHeight }) {
  */
 export function createContent(db, { table, userId, fields, lockReferences }) {
   const row = { ...fields, authorId: userId, body: normalizeParagraphs(fields.body) };
-  assertNoSlur(row.body, 'body');
+  assertNoSlurInBody(row.body);
 
   return runUserTransaction(db, userId, async (trx, user) => {
     assertNotSuspended(user);

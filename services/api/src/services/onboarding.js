@@ -1,7 +1,7 @@
 import { getDateInTimeZone } from '@daystone/domain/dates';
 import { normalizeLine } from '@daystone/domain/text';
 import { findChapterByNumber, startChapter } from './chapters.js';
-import { assertNoSlur } from './slurScreening.js';
+import { assertNoSlurInName } from './slurScreening.js';
 import { normalizeHomeArea, runUserTransaction, serializeUser, setUserFields } from './users.js';
 
 /** Saves the profile and starts Chapter 1. A repeated call changes nothing and returns both. */
@@ -11,7 +11,7 @@ export function completeOnboarding(db, { userId, profile, now }) {
     if (existingChapter) return { user: serializeUser(user), chapter: existingChapter };
 
     const { displayName, intention, timeZone } = profile;
-    assertNoSlur(displayName, 'displayName');
+    assertNoSlurInName(displayName);
     setUserFields(user, {
       displayName: normalizeLine(displayName),
       timeZone,

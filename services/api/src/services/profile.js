@@ -1,7 +1,7 @@
 import { normalizeEmail, normalizeLine } from '@daystone/domain/text';
 import { ConflictError } from '../errors.js';
 import { consumeEmailCode, sendEmailCode } from './emailCodes.js';
-import { assertNoSlur } from './slurScreening.js';
+import { assertNoSlurInName } from './slurScreening.js';
 import { normalizeHomeArea, runUserTransaction, serializeUser, setUserFields } from './users.js';
 
 const UNIQUE_EMAIL_CONSTRAINT = 'users_email_unique';
@@ -20,7 +20,7 @@ function buildCodeScope(userId, email) {
 
 /** An undefined `displayName` or `homeArea` stays as it is. A null `homeArea` removes it. */
 export function updateProfile(db, { userId, displayName, homeArea }) {
-  if (displayName !== undefined) assertNoSlur(displayName, 'displayName');
+  if (displayName !== undefined) assertNoSlurInName(displayName);
   return saveUserFields(db, userId, {
     ...(displayName !== undefined && { displayName: normalizeLine(displayName) }),
     ...(homeArea !== undefined && normalizeHomeArea(homeArea ?? {})),
