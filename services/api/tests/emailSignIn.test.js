@@ -117,6 +117,15 @@ test('a sixth code within an hour is refused', async (t) => {
   assert.equal((await sendCode(email)).body.code, 'CODE_SEND_LIMIT');
 });
 
+test('failed deliveries do not count toward the hourly limit', async (t) => {
+  const email = buildEmail();
+  const failDelivery = () => Promise.reject(new Error('ECONNREFUSED'));
+  t.mock.method(app.integrations.mailer, 'sendMail', failDelivery, { times: 5 });
+  for (let sendCount = 0; sendCount < 5; sendCount += 1) await sendCode(email);
+
+  assert.equal((await sendCode(email)).status, 204);
+});
+
 test('an address with a line break is refused', async () => {
   assert.equal((await sendCode('a@example.com\r\nBcc: b@example.com')).status, 400);
 });

@@ -12,6 +12,12 @@ export async function updateEmailCode(db, criteria, fields) {
   await db('emailCodes').where(criteria).update(fields);
 }
 
+/** Clears an undelivered code. It no longer counts as sent, unless it has been guessed at. */
+export async function revokeEmailCode(db, { emailHash, codeHash }) {
+  const sendCount = db.raw('case when attempt_count = 0 then send_count - 1 else send_count end');
+  await updateEmailCode(db, { emailHash, codeHash }, { codeHash: null, sendCount });
+}
+
 /**
  * Counts one attempt at the unexpired code for `emailHash` and returns its row, if there is one.
  * The single UPDATE gives each concurrent attempt its own `attemptCount`.

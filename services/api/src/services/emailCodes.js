@@ -9,6 +9,7 @@ import {
   deleteEmailCode,
   lockEmailCode,
   recordCodeAttempt,
+  revokeEmailCode,
   updateEmailCode,
 } from '../db/emailCodes.js';
 import { BadRequestError, ServiceUnavailableError, TooManyRequestsError } from '../errors.js';
@@ -77,7 +78,7 @@ export async function sendEmailCode(db, { email, purpose, mailer, authSecret }) 
     await mailer.sendMail(buildMessage(email, code));
   } catch (cause) {
     // Clearing the code lifts the resend interval, so the user can retry at once.
-    await updateEmailCode(db, hashes, { codeHash: null });
+    await revokeEmailCode(db, hashes);
     throw new ServiceUnavailableError('MAIL_UNAVAILABLE', 'SMTP delivery failed', { cause });
   }
 }
