@@ -1,4 +1,5 @@
 import envSchema from 'env-schema';
+import { omitBy } from 'es-toolkit';
 
 const text = { type: 'string', minLength: 1 };
 const httpUrl = { type: 'string', pattern: '^https?://' };
@@ -43,8 +44,10 @@ const configSchema = {
   },
 };
 
+/** An empty setting counts as unset. */
 export function loadConfig(environment) {
-  return envSchema({ schema: configSchema, data: environment, env: false });
+  const data = omitBy(environment, (value) => value === '');
+  return envSchema({ schema: configSchema, data, env: false });
 }
 
 /** For scripts that use the database and no other setting. */

@@ -1,7 +1,7 @@
-import { createPrivateKey } from 'node:crypto';
 import { SUBSCRIPTION_PRODUCT_IDS } from '@daystone/domain/subscriptions';
 import { attempt, maxBy } from 'es-toolkit';
 import { decodeJwt, SignJWT } from 'jose';
+import { parsePrivateKey } from './privateKeys.js';
 
 const APPLE_URLS = {
   productionUrl: 'https://api.storekit.apple.com',
@@ -37,7 +37,7 @@ function parseSubscription({ status, originalTransactionId, ...signedFields }) {
 export function createAppStore(config, { productionUrl, sandboxUrl } = APPLE_URLS) {
   if (!config.APP_STORE_PRIVATE_KEY) return null;
 
-  const privateKey = createPrivateKey(config.APP_STORE_PRIVATE_KEY);
+  const privateKey = parsePrivateKey(config, 'APP_STORE_PRIVATE_KEY');
 
   async function requestStatuses(baseUrl, transactionId) {
     const token = await new SignJWT({ bid: config.APPLE_BUNDLE_ID })

@@ -1,5 +1,5 @@
-import { createPrivateKey } from 'node:crypto';
 import { createRemoteJWKSet, errors, jwtVerify, SignJWT } from 'jose';
+import { parsePrivateKey } from './privateKeys.js';
 
 const APPLE_ISSUER = 'https://appleid.apple.com';
 const REQUEST_TIMEOUT_MS = 5000;
@@ -14,7 +14,7 @@ function isInvalidTokenError(error) {
 export function createAppleAuth(config, baseUrl = APPLE_ISSUER) {
   if (!config.APPLE_PRIVATE_KEY) return null;
 
-  const privateKey = createPrivateKey(config.APPLE_PRIVATE_KEY);
+  const privateKey = parsePrivateKey(config, 'APPLE_PRIVATE_KEY');
   const keySet = createRemoteJWKSet(new URL('/auth/keys', baseUrl));
 
   async function postForm(path, fields) {

@@ -1,6 +1,6 @@
-import { createPrivateKey } from 'node:crypto';
 import { SUBSCRIPTION_PRODUCT_IDS } from '@daystone/domain/subscriptions';
 import { SignJWT } from 'jose';
+import { parsePrivateKey } from './privateKeys.js';
 
 const GOOGLE_URLS = {
   tokenUrl: 'https://oauth2.googleapis.com/token',
@@ -51,7 +51,7 @@ function assertSuccess(response, operation) {
 export function createGooglePlay(config, { tokenUrl, apiUrl } = GOOGLE_URLS) {
   if (!config.GOOGLE_PLAY_PRIVATE_KEY) return null;
 
-  const privateKey = createPrivateKey(config.GOOGLE_PLAY_PRIVATE_KEY);
+  const privateKey = parsePrivateKey(config, 'GOOGLE_PLAY_PRIVATE_KEY');
   const purchasesUrl = `${apiUrl}/androidpublisher/v3/applications/${config.GOOGLE_PLAY_PACKAGE_NAME}/purchases`;
   let accessToken = { value: null, expiresAt: 0 };
 
