@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { exportFutureSelfMessages } from '../src/services/futureSelfExport.js';
 import { createMember } from './support/clients.js';
 import {
   buildErrorFrame,
@@ -76,7 +75,7 @@ test('clearing the history does not restore quota', async () => {
 test('exports the messages in order', async () => {
   const { member } = await createMemberWithQuestions();
 
-  const messages = await exportFutureSelfMessages(app.db, member.user.id);
+  const { messages } = (await member.get('/me/export')).body.futureSelf;
 
   const lines = messages.map(({ role, content }) => `${role}: ${content}`);
   assert.deepEqual(lines, ['user: Hello', 'assistant: Keep going.']);

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { exportSubscriptions } from '../src/services/subscriptionExport.js';
 import { encodeJws, startAppStore } from './support/appStoreServer.js';
 import { createMember } from './support/clients.js';
 import { listRecordData } from './support/mutations.js';
@@ -136,7 +135,7 @@ test('verifying a receipt twice stores one subscription', async () => {
   await verifyPurchase(member, subscription);
   await verifyPurchase(member, subscription);
 
-  assert.equal((await exportSubscriptions(app.db, member.user.id)).length, 1);
+  assert.equal((await member.get('/me/export')).body.subscriptions.length, 1);
 });
 
 test('the next sync brings the new plan to the phone', async () => {

@@ -3,6 +3,7 @@ export const booleanSchema = { type: 'boolean' };
 export const uuidSchema = { type: 'string', format: 'uuid' };
 export const dateSchema = { type: 'string', format: 'date' };
 export const dateTimeSchema = { type: 'string', format: 'date-time' };
+export const timeOfDaySchema = { type: 'string', pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' };
 export const emailSchema = { type: 'string', format: 'email' };
 export const timeZoneSchema = { type: 'string', maxLength: 64, format: 'time-zone' };
 export const latitudeSchema = { type: 'number', minimum: -90, maximum: 90 };

@@ -7,6 +7,7 @@ import {
   buildTextSchema,
   countSchema,
   dateSchema,
+  timeOfDaySchema,
   uuidSchema,
 } from './common.js';
 
@@ -24,7 +25,6 @@ const scheduleHistorySchema = buildArraySchema(
 );
 
 const iconSchema = { type: 'string', pattern: '^[a-z-]{1,40}$' };
-const timeOfDaySchema = { type: 'string', pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' };
 
 export const habitSchema = buildObjectSchema(
   {

@@ -12,26 +12,24 @@ import {
   latitudeSchema,
   longitudeSchema,
   stringSchema,
+  timeOfDaySchema,
   timeZoneSchema,
   uuidSchema,
 } from './common.js';
+import { memberProperties } from './community.js';
 
 export const meetupParamsSchema = buildObjectSchema({ meetupId: uuidSchema });
 
 export const rsvpStatusSchema = buildEnumSchema(['going', 'not']);
 
-export const attendeeSchema = buildObjectSchema({ id: uuidSchema, displayName: stringSchema });
+export const attendeeSchema = buildObjectSchema(memberProperties);
 
 export const meetupInputSchema = buildObjectSchema({
   pocketId: uuidSchema,
   title: buildTextSchema(MEETUP_TEXT_LIMITS.title),
   description: buildTextSchema(MEETUP_TEXT_LIMITS.description),
   localDate: { ...dateSchema, description: 'Start date in timeZone' },
-  localTime: {
-    type: 'string',
-    pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$',
-    description: 'Start time in timeZone',
-  },
+  localTime: { ...timeOfDaySchema, description: 'Start time in timeZone' },
   timeZone: timeZoneSchema,
   venueName: buildTextSchema(MEETUP_TEXT_LIMITS.venueName),
   venueAddress: buildTextSchema(MEETUP_TEXT_LIMITS.venueAddress),

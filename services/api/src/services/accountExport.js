@@ -1,10 +1,11 @@
 import { buildIdentityProfile } from '@daystone/domain/identity';
-import { pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import { listOwnPockets, listOwnRecords, listOwnRsvps } from '../db/accountExport.js';
+import { listMessages } from '../db/aiMessages.js';
+import { listUserReplyReports } from '../db/aiReports.js';
+import { listSubscriptions } from '../db/subscriptions.js';
 import { exportCommunityData } from './communityAccount.js';
-import { exportFutureSelfMessages, exportFutureSelfReports } from './futureSelfExport.js';
 import { loadIdentity } from './identity.js';
-import { exportSubscriptions } from './subscriptionExport.js';
 import { RECORD_TYPES } from './sync/registry.js';
 import { serializeUser } from './users.js';
 
@@ -16,6 +17,11 @@ async function exportRecords(trx, userId) {
     records[type] = await listOwnRecords(trx, { table, dataFields, userId });
   }
   return records;
+}
+
+async function exportSubscriptions(trx, userId) {
+  const subscriptions = await listSubscriptions(trx, userId);
+  return subscriptions.map((subscription) => omit(subscription, ['userId']));
 }
 
 async function readAccount(trx, user) {
@@ -33,8 +39,8 @@ async function readAccount(trx, user) {
     rsvps: await listOwnRsvps(trx, user.id),
     subscriptions: await exportSubscriptions(trx, user.id),
     futureSelf: {
-      messages: await exportFutureSelfMessages(trx, user.id),
-      reports: await exportFutureSelfReports(trx, user.id),
+      messages: await listMessages(trx, user.id),
+      reports: await listUserReplyReports(trx, user.id),
     },
   };
 }
