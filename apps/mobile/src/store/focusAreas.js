@@ -19,6 +19,8 @@ const STARTER_AREAS = [
   { id: '00000000-0000-4000-8000-000000000002', name: 'Study' },
   { id: '00000000-0000-4000-8000-000000000003', name: 'Writing' },
 ];
+// Older than any edit, so that a second device's starters lose to a rename on the first.
+const STARTER_UPDATED_AT = new Date(0).toISOString();
 
 const DELETED_AREA = { name: 'Deleted area', color: palettes.light.controlOutline };
 
@@ -65,5 +67,6 @@ export async function createStarterAreasIfNone(account) {
       type: 'focusArea',
       data: { ...starter, color: FOCUS_AREA_COLORS[index], archived: false },
     })),
+    { updatedAt: STARTER_UPDATED_AT },
   );
 }

@@ -100,10 +100,13 @@ export function createReplica({ store, confirmedRecords, outbox }) {
 
   return {
     /** Shows `changes` synchronously. Rejects and hides them again when they cannot be stored. */
-    async commitMutation(changes, { isAutosave = false } = {}) {
+    async commitMutation(
+      changes,
+      { isAutosave = false, updatedAt = calculateUpdatedAt(changes) } = {},
+    ) {
       const mutation = {
         id: randomUUID(),
-        updatedAt: calculateUpdatedAt(changes),
+        updatedAt,
         timeZone: getTimeZone(),
         changes: changes.map(({ type, deleted = false, data }) => ({ type, deleted, data })),
       };
