@@ -1,7 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildLibraryItem } from '../support/library';
 import { getLastRequest, mockListRoute } from '../support/listRoutes';
-import { advanceTime, getCurrentRoute, pressButton, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  getCurrentRoute,
+  launchApp,
+  navigateTo,
+  pressButton,
+  renderApp,
+} from '../support/renderApp';
 
 const LOCKED = { premium: true, isLocked: true, description: null, externalUrl: null };
 
@@ -49,6 +56,24 @@ test('an empty result offers to clear the filters', async () => {
   await pressButton('Show everything');
 
   expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
+});
+
+test('keeps only the first two pages of a list for the next launch', async () => {
+  const listItems = jest.fn(({ params }) => {
+    const pageNumber = params.cursor ?? 1;
+    const item = buildLibraryItem({ id: `item-${pageNumber}`, title: `Volume ${pageNumber}` });
+    return { items: [item], nextCursor: { 1: 2, 2: 3, 3: null }[pageNumber] };
+  });
+  const services = await renderApp({ screen: 'Library', routes: { 'GET /library': listItems } });
+  await screen.findByRole('button', { name: /^Volume 3/ });
+  await advanceTime(2000);
+  screen.unmount();
+  listItems.mockReturnValue(new Promise(() => {}));
+
+  await launchApp(services);
+  await navigateTo('Library');
+
+  expect(await screen.findAllByRole('button', { name: /^Volume/ })).toHaveLength(2);
 });
 
 test('announces a locked item as locked', async () => {

@@ -7,6 +7,7 @@ import {
 import { DAY_MS } from '@daystone/domain/dates';
 import { useState } from 'react';
 import { useAccount } from '../../hooks/useAccount';
+import { limitPages } from '../../utils/pagedData';
 
 const STALE_TIME_MS = 30_000;
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
@@ -14,14 +15,19 @@ const CACHE_LIFETIME_MS = 7 * DAY_MS;
 // At up to four bytes a character, this stays under Android's 2 MB limit for one value.
 const MAX_CACHE_LENGTH = 450_000;
 
+const MAX_STORED_PAGE_COUNT = 2;
+
 /** Raise it when the shape of a cached response changes, to discard the stored cache. */
 const CACHE_VERSION = '1';
 
 const PERSIST_OPTIONS = {
   maxAge: CACHE_LIFETIME_MS,
   buster: CACHE_VERSION,
-  // A restored mutation has no function to run, and would block the later ones of its scope.
-  dehydrateOptions: { shouldDehydrateMutation: () => false },
+  dehydrateOptions: {
+    serializeData: (data) => (data?.pages ? limitPages(data, MAX_STORED_PAGE_COUNT) : data),
+    // A restored mutation has no function to run, and would block the later ones of its scope.
+    shouldDehydrateMutation: () => false,
+  },
 };
 
 function shouldRetry(failureCount, error) {

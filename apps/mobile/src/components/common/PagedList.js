@@ -19,7 +19,7 @@ function NextPageStatus({ query, onRetry }) {
 
 /** A ScreenList for the result of usePagedQuery, with its loading, error and offline states. */
 export function PagedList({
-  pagedQuery: { query, items, loadNextPage },
+  pagedQuery: { query, items, loadNextPage, reloadFirstPage },
   emptyState,
   skeleton,
   messagesByCode,
@@ -32,7 +32,7 @@ export function PagedList({
       keyExtractor={({ id }) => id}
       onEndReached={loadNextPage}
       // An offline refetch is paused, so its promise would keep the spinner running.
-      onRefresh={() => isOnline && query.refetch()}
+      onRefresh={() => isOnline && reloadFirstPage()}
       ListEmptyComponent={
         items ? (
           emptyState
