@@ -3,6 +3,7 @@ import knex from 'knex';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const LOCK_TIMEOUT_MS = 30_000;
 
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -29,7 +30,13 @@ function convertResult(result) {
 export function connectDatabase(databaseUrl, poolSize = 2) {
   return knex({
     client: 'pg',
-    connection: { connectionString: databaseUrl, keepAlive: true },
+    connection: {
+      connectionString: databaseUrl,
+      keepAlive: true,
+      // Releases the user lock of an API host that died during a transaction.
+      idle_in_transaction_session_timeout: LOCK_TIMEOUT_MS,
+      lock_timeout: LOCK_TIMEOUT_MS,
+    },
     pool: { min: 0, max: poolSize },
     acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
     // Keeps bound values, which can be personal text, out of error messages and logs.

@@ -12,7 +12,7 @@ import {
 } from './common.js';
 
 // The largest mutation changes every map item and adds the "Uncategorised" category.
-const MAX_CHANGES_PER_MUTATION = MAX_MAP_ITEMS + 1;
+export const MAX_CHANGES_PER_MUTATION = MAX_MAP_ITEMS + 1;
 
 const identifierSchema = { type: 'string', minLength: 1, maxLength: 64 };
 const cursorSchema = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER };

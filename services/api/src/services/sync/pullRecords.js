@@ -1,5 +1,6 @@
 import { keyBy, pick, uniq, uniqBy } from 'es-toolkit';
 import { findSyncedRow, listChangedVersions, listRowsInVersionRange } from '../../db/syncedRows.js';
+import { MAX_CHANGES_PER_MUTATION } from '../../schemas/sync.js';
 import { serializeUser } from '../users.js';
 import { findRecordType, RECORD_TYPES } from './registry.js';
 
@@ -52,6 +53,7 @@ async function readPage(trx, { user, cursor }) {
 /** Lists the changes that name a record. A rejected mutation may be malformed in any way. */
 function listKeyedChanges(mutations) {
   return mutations
+    .filter(({ changes }) => changes?.length <= MAX_CHANGES_PER_MUTATION)
     .flatMap(({ changes }) => changes)
     .filter((change) => findRecordType(change?.type)?.validateKey(change.data));
 }
@@ -74,10 +76,8 @@ async function readTouchedRecords(trx, { user, mutations, pageRecords }) {
  * key that `mutations` touched. Only the page advances the cursor.
  */
 export async function pullRecords(trx, { user, cursor, mutations }) {
-  // A cursor ahead of the user's counter means that the database was restored from a backup.
-  const validCursor = cursor > user.lastSyncVersion ? 0 : cursor;
-  const userRecords = user.syncVersion > validCursor ? [serializeUserRecord(user)] : [];
-  const page = await readPage(trx, { user, cursor: validCursor });
+  const userRecords = user.syncVersion > cursor ? [serializeUserRecord(user)] : [];
+  const page = await readPage(trx, { user, cursor });
   const touchedRecords = await readTouchedRecords(trx, {
     user,
     mutations,
