@@ -18,28 +18,31 @@ export function isPremiumPeriod({ unit, age }) {
   return unit !== 'week' || age > 0;
 }
 
-/**
- * Sums the sessions in `range`. `days` has one `{ date, minutes, minutesByArea }` per date, and
- * `shares` one `{ focusAreaId, minutes, share }` per focus area with time, largest first.
- */
+function sumSessions(sessions) {
+  let totalMinutes = 0;
+  const minutesByArea = {};
+  for (const { focusAreaId, minutes } of sessions) {
+    totalMinutes += minutes;
+    minutesByArea[focusAreaId] = (minutesByArea[focusAreaId] ?? 0) + minutes;
+  }
+  return { minutes: totalMinutes, minutesByArea };
+}
+
+/** `shares` has one `{ focusAreaId, minutes, share }` per focus area with time, largest first. */
+export function summarizeFocusAreas(sessions) {
+  const { minutes: totalMinutes, minutesByArea } = sumSessions(sessions);
+  const shares = Object.entries(minutesByArea)
+    .map(([focusAreaId, minutes]) => ({ focusAreaId, minutes, share: minutes / totalMinutes }))
+    .sort((first, second) => second.minutes - first.minutes);
+  return { totalMinutes, shares };
+}
+
+/** Applies summarizeFocusAreas to `range`. `days` has `{ date, minutes, minutesByArea }` per date. */
 export function summarizeDeepWork(sessions, range) {
+  const rangeSessions = filterByDateRange(sessions, range);
   const days = listDates(range.startDate, range.endDate).map((date) => ({
     date,
-    minutes: 0,
-    minutesByArea: {},
+    ...sumSessions(rangeSessions.filter((session) => session.date === date)),
   }));
-  const daysByDate = new Map(days.map((day) => [day.date, day]));
-  const total = { minutes: 0, minutesByArea: {} };
-
-  for (const { date, focusAreaId, minutes } of filterByDateRange(sessions, range)) {
-    for (const sum of [daysByDate.get(date), total]) {
-      sum.minutes += minutes;
-      sum.minutesByArea[focusAreaId] = (sum.minutesByArea[focusAreaId] ?? 0) + minutes;
-    }
-  }
-
-  const shares = Object.entries(total.minutesByArea)
-    .map(([focusAreaId, minutes]) => ({ focusAreaId, minutes, share: minutes / total.minutes }))
-    .sort((first, second) => second.minutes - first.minutes);
-  return { totalMinutes: total.minutes, days, shares };
+  return { ...summarizeFocusAreas(rangeSessions), days };
 }

@@ -3,7 +3,7 @@
 import { filterByDateRange, isWrittenEntry } from './activity.js';
 import { calculateCompletionRate, countChecks, listDailyTotals } from './completion.js';
 import { DAYS_PER_WEEK, getWeekday, listDates } from './dates.js';
-import { summarizeDeepWork } from './deepWorkSummary.js';
+import { summarizeFocusAreas } from './deepWorkSummary.js';
 import { classifyWeekdayPattern } from './habitHistory.js';
 import { groupDaysByPeriod } from './insightRanges.js';
 import { listRoleHabits } from './roles.js';
@@ -150,7 +150,7 @@ export function calculateInsights(records, range) {
   const periods = dayGroups.map(summarizePeriod);
   const writtenEntries = filterByDateRange(entries, range).filter(isWrittenEntry);
   const writtenDates = new Set(writtenEntries.map(({ date }) => date));
-  const deepWork = summarizeDeepWork(sessions, range);
+  const deepWork = summarizeFocusAreas(filterByDateRange(sessions, range));
 
   return {
     unit,
