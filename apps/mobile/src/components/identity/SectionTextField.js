@@ -7,7 +7,7 @@ import { getSectionDraftName, saveSection, selectSectionValue } from '../../stor
 import { AutosavedField } from './AutosavedField';
 
 /** Edits the why or one Ikigai field. Give it a `key` if `section` can change. */
-export function SectionTextField({ section, ...fieldProps }) {
+export function SectionTextField({ section, isCompact = false, ...fieldProps }) {
   const account = useAccount();
   const limit = getSectionTextLimit(section);
   const autosave = useAutosavedText({
@@ -24,7 +24,7 @@ export function SectionTextField({ section, ...fieldProps }) {
       limit={limit}
       isProse
       isLabelHidden
-      inputStyle={styles.input}
+      inputStyle={[styles.input, isCompact && styles.compactInput]}
       {...fieldProps}
     />
   );
@@ -33,4 +33,5 @@ export function SectionTextField({ section, ...fieldProps }) {
 const styles = StyleSheet.create({
   // Long text scrolls inside the field, so that the counter and the error stay in view.
   input: { maxHeight: 214 },
+  compactInput: { minHeight: 80 },
 });

@@ -39,14 +39,12 @@ function EarlierAnswers({ answers }) {
 function FinalStep({ answers, onRestart }) {
   return (
     <>
-      <QuestionHeading
-        question="Now say it in one sentence"
-        hint="Read your answers back. The last is usually closest."
-      />
+      <QuestionHeading question="Now in one sentence" hint="Your last answer is usually closest." />
       <EarlierAnswers answers={answers} />
       <SectionTextField
         section="why"
         label="My why"
+        isCompact
         autoFocus
         placeholder="So that…"
         action={<TextButton label="Start again" icon="refresh" isCompact onPress={onRestart} />}

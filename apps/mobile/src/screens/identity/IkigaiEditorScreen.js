@@ -21,19 +21,16 @@ const DIAGRAM_HEIGHT_RATIO = 0.275;
 const MIN_DIAGRAM_SIZE = 196;
 const MAX_DIAGRAM_SIZE = 252;
 
-/** Children go directly above the field, where they stay in view with the keyboard open. */
-function IkigaiQuestion({ field, children }) {
+function IkigaiQuestion({ field }) {
   const { title, example, prompts } = IKIGAI_CONTENT[field];
   const [promptIndex, setPromptIndex] = useState(0);
   return (
     <>
       <QuestionHeading {...prompts[promptIndex]} />
-      {children}
       <SectionTextField
         section={getIkigaiSection(field)}
         label={title}
-        // On a small phone the field starts below the answers, and focus scrolls it into view.
-        autoFocus={field === 'centre'}
+        isCompact={field === 'centre'}
         placeholder={`For example: ${example}`}
         action={
           <TextButton
@@ -89,13 +86,12 @@ export function IkigaiEditorScreen({ navigation, route }) {
           onSelect={setField}
         />
       )}
-      <IkigaiQuestion field={field}>
-        {field === 'centre' && (
-          <Card style={styles.answers}>
-            <IkigaiAnswers ikigai={ikigai} onSelect={setField} />
-          </Card>
-        )}
-      </IkigaiQuestion>
+      <IkigaiQuestion field={field} />
+      {field === 'centre' && (
+        <Card style={styles.answers}>
+          <IkigaiAnswers ikigai={ikigai} onSelect={setField} />
+        </Card>
+      )}
     </Screen>
   );
 }
