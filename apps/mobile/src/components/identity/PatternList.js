@@ -86,6 +86,7 @@ export function PatternList({ section, onEdit }) {
 
 const styles = StyleSheet.create({
   unlinkedRow: { rowGap: 0 },
-  pattern: { flexGrow: 1, maxWidth: '100%' },
+  // Without a basis, Yoga measures the row at full width and always wraps the button.
+  pattern: { flexGrow: 1, flexBasis: '55%' },
   habitButton: { marginLeft: 'auto' },
 });
