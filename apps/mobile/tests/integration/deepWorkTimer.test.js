@@ -141,6 +141,21 @@ test('a session that stopped at four hours can be shortened from its notice', as
   expect(screen.queryByText('Stopped at four hours')).not.toBeOnTheScreen();
 });
 
+test('the offer to shorten a session waits until the app is unlocked', async () => {
+  const services = await startSession('22:00');
+  await navigateTo('PrivacySettings');
+  fireEvent(screen.getByRole('switch', { name: 'App lock' }), 'valueChange', true);
+  await advanceTime(0);
+  services.biometrics.authenticate.mockResolvedValue(false);
+  await relaunchAt(services, '08:00', TOMORROW);
+  expect(services.snackbar.show).not.toHaveBeenCalled();
+
+  services.biometrics.authenticate.mockResolvedValue(true);
+  await pressButton('Unlock');
+
+  expect(services.snackbar.show.mock.calls).toMatchObject([[{ action: { label: 'Shorten' } }]]);
+});
+
 test('the timer stops at four hours while the app is open', async () => {
   await relaunchAt(await startSession(), '12:59:58');
 
@@ -198,6 +213,15 @@ test('resuming delays the target and limit notifications by the pause', async ()
   await pressAt('Resume', '09:15');
 
   expect(listNotificationTimes(services)).toEqual(['10:35', '13:05']);
+});
+
+test('a running timer asks for the notification permission after a first refusal', async () => {
+  const { notifications } = await startSession();
+  notifications.getPermission.mockResolvedValue('undetermined');
+
+  await changeAppState('active');
+
+  expect(screen.getByRole('button', { name: 'Allow notifications' })).toBeOnTheScreen();
 });
 
 test('the Dashboard card shows the running timer', async () => {

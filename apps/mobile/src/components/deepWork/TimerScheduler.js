@@ -5,6 +5,7 @@ import { useAccount, useAccountState } from '../../hooks/useAccount';
 import { useForegroundCount } from '../../hooks/useForegroundCount';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
 import { navigationRef } from '../../navigation/navigationRef';
 import { reconcileTimer, selectTimer } from '../../store/deepWorkTimer';
 import { selectIsHistoryLoaded } from '../../store/selectors';
@@ -39,6 +40,7 @@ function useTimerReconciliation(timer) {
   const account = useAccount();
   const { snackbar } = useServices();
   const isHistoryLoaded = useAccountState(selectIsHistoryLoaded);
+  const isLocked = useSession((session) => session.isLocked);
   const foregroundCount = useForegroundCount();
 
   const runReconciliation = useEffectEvent(async () => {
@@ -53,7 +55,8 @@ function useTimerReconciliation(timer) {
 
   // Timeouts do not run in the background, so this also runs on each return to the foreground.
   useEffect(() => {
-    if (!timer || !isHistoryLoaded) return undefined;
+    // On iOS the snackbar, and the editor that it opens, would show above the app lock.
+    if (!timer || !isHistoryLoaded || isLocked) return undefined;
     runReconciliation();
     if (isTimerPaused(timer)) return undefined;
 
@@ -61,7 +64,7 @@ function useTimerReconciliation(timer) {
     if (remainingMs <= 0) return undefined;
     const timeout = setTimeout(() => runReconciliation(), remainingMs + TIMEOUT_MARGIN_MS);
     return () => clearTimeout(timeout);
-  }, [timer, isHistoryLoaded, foregroundCount]);
+  }, [timer, isHistoryLoaded, isLocked, foregroundCount]);
 }
 
 /** Applies the deep-work timer's side effects on whichever screen is open. */

@@ -2,7 +2,7 @@ import { useAccountState } from '../../hooks/useAccount';
 import { selectTimer } from '../../store/deepWorkTimer';
 import { DarkTheme } from '../common/DarkTheme';
 import { Screen } from '../common/Screen';
-import { NotificationsOffNotice } from '../habits/NotificationsOffNotice';
+import { ReminderPermissionNotice } from '../habits/ReminderPermissionNotice';
 import { ActiveTimer } from './ActiveTimer';
 import { CappedSessionNotice } from './CappedSessionNotice';
 import { DeepWorkTotals } from './DeepWorkTotals';
@@ -17,6 +17,7 @@ export function TimerView({ header }) {
         <Screen header={header}>
           <ActiveTimer timer={timer} />
           <DeepWorkTotals />
+          <ReminderPermissionNotice />
         </Screen>
       </DarkTheme>
     );
@@ -26,7 +27,6 @@ export function TimerView({ header }) {
       <CappedSessionNotice />
       <TimerSetup />
       <DeepWorkTotals />
-      <NotificationsOffNotice />
     </Screen>
   );
 }
