@@ -59,12 +59,14 @@ function calculateCompletionTrend(periods) {
   const middleIndex = Math.floor(ratedPeriods.length / 2);
   const earlierRate = sumCompletion(ratedPeriods.slice(0, middleIndex)).completionRate;
   const laterRate = sumCompletion(ratedPeriods.slice(middleIndex)).completionRate;
+  // The current period is at 100% after its first check, so it cannot be the best one yet.
+  const pastPeriods = ratedPeriods.filter((period) => period !== periods.at(-1));
   return {
     points: periods.map(({ startDate, completionRate }) => ({ startDate, value: completionRate })),
     direction: classifyRateChange(earlierRate, laterRate),
     earlierRate,
     laterRate,
-    bestRate: Math.max(...ratedPeriods.map(({ completionRate }) => completionRate)),
+    bestRate: Math.max(...pastPeriods.map(({ completionRate }) => completionRate)),
   };
 }
 

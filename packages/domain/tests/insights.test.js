@@ -83,6 +83,15 @@ describe('too little data', () => {
 });
 
 describe('completionTrend', () => {
+  test('bestRate ignores the current period', () => {
+    const monday = '2027-03-01';
+    const records = buildRecords({ checkedDates: ['2027-02-01', monday] });
+
+    const { completionTrend } = calculateInsights(records, { ...FOUR_WEEKS, endDate: monday });
+
+    assert.equal(completionTrend.bestRate, 1 / 7);
+  });
+
   const { completionTrend } = calculateFourWeeks({ checkedDates: ALL_DATES.slice(7, -1) });
 
   test('has the rate of each week, which an unchecked today does not lower', () => {

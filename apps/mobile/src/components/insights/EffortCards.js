@@ -1,4 +1,5 @@
 import { useAccountState } from '../../hooks/useAccount';
+import { getFocusArea } from '../../store/focusAreas';
 import { selectIdentity } from '../../store/identity';
 import { selectFocusAreas } from '../../store/selectors';
 import { useTheme } from '../../styles/theme';
@@ -6,10 +7,11 @@ import { formatCount, formatDuration } from '../../utils/formatNumbers';
 import { InsightCard, InsufficientDataCard } from './InsightCard';
 import { ShareChart } from './ShareChart';
 
-/** `slices` are sorted largest first. Returns 'Father', or 'Father and Athlete' for a tie. */
+/** `slices` are sorted largest first. Returns 'Father', or 'Father, Son and Friend' for a tie. */
 function formatLeaders(slices) {
-  const leaders = slices.filter(({ share }) => share === slices[0].share);
-  return leaders.map(({ label }) => label).join(' and ');
+  const labels = slices.filter(({ share }) => share === slices[0].share).map(({ label }) => label);
+  if (labels.length === 1) return labels[0];
+  return `${labels.slice(0, -1).join(', ')} and ${labels.at(-1)}`;
 }
 
 export function RoleEffortCard({ effort }) {
@@ -34,19 +36,12 @@ export function RoleEffortCard({ effort }) {
 }
 
 export function FocusAreaEffortCard({ effort }) {
-  const { colors } = useTheme();
   const focusAreas = useAccountState(selectFocusAreas);
   if (!effort) return <InsufficientDataCard name="focusAreaEffort" />;
 
   const slices = effort.map(({ focusAreaId, minutes, share }) => {
-    // A session can arrive on an earlier sync page than its focus area.
-    const area = focusAreas.find(({ id }) => id === focusAreaId);
-    return {
-      label: area?.name ?? 'Another area',
-      valueText: formatDuration(minutes),
-      share,
-      color: area?.color ?? colors.controlOutline,
-    };
+    const { name, color } = getFocusArea(focusAreas, focusAreaId);
+    return { label: name, valueText: formatDuration(minutes), share, color };
   });
   return (
     <InsightCard

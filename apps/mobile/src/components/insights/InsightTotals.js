@@ -8,6 +8,10 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 
+function formatRange({ startDate, endDate }) {
+  return startDate === endDate ? 'Today' : `${formatDate(startDate, 'shortWithYear')} to today`;
+}
+
 function TotalTile({ icon, label, value }) {
   return (
     <Card accessible aria-label={`${label}: ${value}`} style={styles.tile}>
@@ -29,7 +33,7 @@ export function InsightTotals({ totals, range }) {
   return (
     <>
       <Text variant="caption" color="textMuted" align="center">
-        {formatDate(range.startDate, 'shortWithYear')} to today
+        {formatRange(range)}
       </Text>
       <Row gap="md" align="stretch">
         <TotalTile
