@@ -15,6 +15,7 @@ import {
   buildRenameChanges,
   buildReparentChanges,
 } from '@daystone/domain/partnerMapChanges';
+import { noop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { formatCount } from '../../utils/formatNumbers';
 import {
@@ -67,6 +68,8 @@ function showDeleteMenu(editor, category) {
         isDestructive: true,
         onPress: () => deleteNode(editor, category),
       },
+      // The last row opens where Delete was, so it receives the second tap of a double tap.
+      { title: 'Keep it', icon: 'arrow-undo-outline', onPress: noop },
     ],
   });
 }
