@@ -19,6 +19,9 @@ export const UNCATEGORISED = {
   colorIndex: MAP_COLOR_COUNT - 1,
 };
 
+// Hermes creates a collator for each localeCompare call, and each edit sorts the whole map.
+const collator = new Intl.Collator();
+
 export function isCategory(node) {
   return node.type === 'mapCategory';
 }
@@ -32,11 +35,11 @@ function isOwnCategory(node) {
 }
 
 function compareCategories(first, second) {
-  return first.sortOrder - second.sortOrder || first.id.localeCompare(second.id);
+  return first.sortOrder - second.sortOrder || collator.compare(first.id, second.id);
 }
 
 function compareCircles(first, second) {
-  return first.label.localeCompare(second.label) || first.id.localeCompare(second.id);
+  return collator.compare(first.label, second.label) || collator.compare(first.id, second.id);
 }
 
 function groupByParentId(items, getParentId) {
