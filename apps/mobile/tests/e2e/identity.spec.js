@@ -1,6 +1,6 @@
 import { completeClosingSteps } from './support/chapters';
 import { createEmptyMember, expect, test } from './support/fixtures';
-import { fetchRecords } from './support/habits';
+import { fetchRecordData } from './support/serverRecords';
 
 async function launchIdentityTab(phone, member) {
   await phone.launch(member);
@@ -14,7 +14,7 @@ async function writeWhy(phone, why) {
 }
 
 async function fetchRoleNames(member) {
-  const sections = await fetchRecords(member, 'identitySection');
+  const sections = await fetchRecordData(member, 'identitySection');
   return sections.find(({ section }) => section === 'roles').value.map(({ name }) => name);
 }
 
@@ -40,7 +40,7 @@ test('Why edited on one offline phone and Roles on another both survive', async 
   await secondPhone.pressButton('Done');
 
   await Promise.all(phones.map((device) => device.setOffline(false)));
-  await expect.poll(() => fetchRecords(member, 'identitySection')).toHaveLength(2);
+  await expect.poll(() => fetchRecordData(member, 'identitySection')).toHaveLength(2);
 
   for (const { page, relaunch, openTab } of phones) {
     await relaunch();

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { addDays, getDateInTimeZone } from '@daystone/domain/dates';
+import { pushChanges } from './serverRecords';
 
 /** Each is 20,000 code points long. */
 export const LONGEST_BODIES = [
@@ -33,13 +33,7 @@ export function writeEntryRemotely(member, { body, deviceId }) {
   const changes = [
     { type: 'journalEntry', data: { date: getDateDaysAgo(0), mode: 'prompt', body } },
   ];
-  const mutation = {
-    id: randomUUID(),
-    updatedAt: new Date().toISOString(),
-    timeZone: 'UTC',
-    changes,
-  };
-  return member.request('POST', '/sync', { cursor: 0, deviceId, mutations: [mutation] });
+  return pushChanges(member, changes, { deviceId });
 }
 
 /** Exports the open chapter story. The preview downloads the HTML that a phone would print. */
