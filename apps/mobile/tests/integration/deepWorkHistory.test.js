@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { buildFocusAreaRecord, buildSessionRecord } from '../support/deepWorkRecords';
 import { buildPremiumUserRecord } from '../support/records';
-import { listPendingChanges, pressButton, renderApp } from '../support/renderApp';
+import { advanceTime, listPendingChanges, pressButton, renderApp } from '../support/renderApp';
 
 const RECORDS = [
   ...['Business', 'Study', 'Writing'].map((name) => buildFocusAreaRecord(name)),
@@ -14,6 +14,8 @@ const RECORDS = [
 async function renderHistory(extraRecords = []) {
   const services = await renderApp({ records: [...RECORDS, ...extraRecords], screen: 'DeepWork' });
   await userEvent.press(screen.getByRole('tab', { name: 'History' }));
+  // FlashList renders again in the frames after it mounts.
+  await advanceTime(100);
   return services;
 }
 
