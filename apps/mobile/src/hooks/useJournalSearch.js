@@ -1,6 +1,6 @@
 import { parseSearchTerms } from '@daystone/domain/journalSearch';
 import { foldText } from '@daystone/domain/text';
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { selectEntries } from '../store/journal';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 import { useFocusedAccountState } from './useFocusedAccountState';
@@ -26,13 +26,15 @@ function searchEntries(entries, terms) {
   return entries.filter((entry) => terms.every((term) => getFoldedBody(entry).includes(term)));
 }
 
-/** `matches` are the entries that contain every word of `query`, newest first. */
+/**
+ * `matches` are the entries that contain every word of `query`, newest first. Do not defer `query`:
+ * FlashList drops its layouts while rendering, and throws on a layout event before the commit.
+ */
 export function useJournalSearch(query) {
   const entries = useFocusedAccountState(selectEntries);
-  const deferredQuery = useDeferredValue(query);
 
   useEffect(() => foldInBackground(entries), [entries]);
 
-  const terms = parseSearchTerms(deferredQuery);
+  const terms = parseSearchTerms(query);
   return { terms, matches: searchEntries(entries, terms), entryCount: entries.length };
 }
