@@ -1,12 +1,12 @@
 import { spacing } from '../../styles/layout';
 import { createThemedStyles } from '../../styles/theme';
 import { Card } from '../common/Card';
-import { IconTextRow } from '../common/IconTextRow';
+import { DescriptionRow } from '../common/DescriptionRow';
 
 export function EditorNotice({ icon, title, message, children }) {
   return (
     <Card aria-live="polite" style={useStyles().card}>
-      <IconTextRow icon={icon} title={title} text={message} isCompact />
+      <DescriptionRow icon={icon} title={title} text={message} isCompact />
       {children}
     </Card>
   );
