@@ -13,7 +13,7 @@ const ES_MODULE_PACKAGES = [
 ];
 
 function buildPlatformProject(platform, { watchPlugins, ...preset }) {
-  // The React Compiler runs here as it does in the app, so re-render counts match.
+  // The React Compiler runs here as it does in the app.
   const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
     ...preset,
