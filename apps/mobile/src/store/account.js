@@ -13,7 +13,7 @@ import { createSyncScheduler } from '../sync/syncScheduler';
 import { createUserStorage, StorageError } from '../sync/userStorage';
 
 async function createAccountStore(userStorage) {
-  const [[, syncState]] = await userStorage.readEntries([SYNC_STATE_KEY]);
+  const syncState = await userStorage.readValue(SYNC_STATE_KEY);
   return createStore(() => ({
     records: {},
     checksByHabit: {},
@@ -70,7 +70,9 @@ export async function openAccount(services, { userId, token, onUnauthorized }) {
      */
     async commitMutation(changes, options) {
       const isStored = await reportWriteFailure(replica.commitMutation(changes, options));
-      scheduler.requestSync();
+      // A sent autosave cannot be replaced, so after a failure it waits for the scheduled retry.
+      const shouldAwaitRetry = options?.isAutosave && store.getState().syncError !== null;
+      if (!shouldAwaitRetry) scheduler.requestSync();
       return isStored;
     },
 

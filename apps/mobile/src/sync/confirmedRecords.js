@@ -25,7 +25,7 @@ export async function loadConfirmedRecords(userStorage, { storedKeys, today }) {
   async function loadPartitions(keys) {
     for (const [key, value] of await userStorage.readEntries(keys)) {
       const { type, name } = parseKey(key);
-      partitionsByType[type][name] = RECORD_TYPES[type].decode(value ?? []);
+      partitionsByType[type][name] = RECORD_TYPES[type].decode(value);
     }
   }
 

@@ -26,11 +26,19 @@ export function createUserStorage(storage, userId) {
       return (await listPrefixedKeys()).map((key) => key.slice(prefix.length));
     },
 
-    /** Resolves to `[key, value]` pairs. The value of a missing key is null. */
+    /** Resolves to null when `key` is missing. */
+    readValue: async (key) => JSON.parse(await storage.getItem(prefix + key)),
+
+    /**
+     * Resolves to the `[key, value]` pairs of the `keys` that have a value. iOS deletes the file of a
+     * large value before it updates its key list, so a crash can leave a listed key without one.
+     */
     async readEntries(keys) {
       if (keys.length === 0) return [];
       const entries = await storage.multiGet(keys.map((key) => prefix + key));
-      return entries.map(([key, json]) => [key.slice(prefix.length), JSON.parse(json)]);
+      return entries
+        .filter(([, json]) => json !== null)
+        .map(([key, json]) => [key.slice(prefix.length), JSON.parse(json)]);
     },
 
     /** Not atomic across keys on iOS. */

@@ -1,25 +1,28 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AccountContext } from '../../hooks/useAccount';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { QueryProvider } from './QueryProvider';
 
-/** Provides `account` and syncs it on launch, foreground and reconnect. */
+/**
+ * Provides `account` and keeps it in sync. Offline, edits and retries send nothing, so autosaves keep
+ * replacing each other. Launch and foreground always run one pass, which also loads the history.
+ */
 export function AccountProvider({ account, children }) {
+  const isOnline = useIsOnline();
+
+  useEffect(() => void account.synchronize(), [account]);
+
   useEffect(() => {
+    if (!isOnline) return undefined;
     account.startSync();
-    const unsubscribe = onlineManager.subscribe((isOnline) => {
-      if (isOnline) account.requestSync();
-    });
-    return () => {
-      unsubscribe();
-      account.stopSync();
-    };
-  }, [account]);
+    return account.stopSync;
+  }, [account, isOnline]);
 
   useAppStateChange((appState) => {
     focusManager.setFocused(appState === 'active');
-    if (appState === 'active') account.requestSync();
+    if (appState === 'active') account.synchronize();
   });
 
   return (

@@ -50,10 +50,7 @@ function createPersister(userStorage) {
     key: 'queryCache',
     retry: removeOldestQuery,
     storage: {
-      async getItem(key) {
-        const [[, json]] = await userStorage.readEntries([key]);
-        return json;
-      },
+      getItem: userStorage.readValue,
       async setItem(key, json) {
         if (json.length > MAX_CACHE_LENGTH)
           throw new RangeError(`Query cache length ${json.length} exceeds ${MAX_CACHE_LENGTH}`);

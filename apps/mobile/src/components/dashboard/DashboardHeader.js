@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAccountState } from '../../hooks/useAccount';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useToday';
 import { selectUser } from '../../store/selectors';
 import { sizes } from '../../styles/layout';
@@ -20,14 +21,17 @@ function getGreeting() {
 }
 
 /** An edit that syncs at the first attempt is not worth mentioning. */
-function selectDelayedEditCount({ pendingCount, syncError }) {
-  return syncError ? pendingCount : 0;
+function useDelayedEditCount() {
+  const isOnline = useIsOnline();
+  return useAccountState(({ pendingCount, syncError }) =>
+    isOnline && !syncError ? 0 : pendingCount,
+  );
 }
 
 export function DashboardHeader() {
   const navigation = useNavigation();
   const displayName = useAccountState((state) => selectUser(state).displayName);
-  const delayedEditCount = useAccountState(selectDelayedEditCount);
+  const delayedEditCount = useDelayedEditCount();
   const dateText = formatDate(useToday(), 'full');
   const [greeting, setGreeting] = useState(getGreeting);
   useAppStateChange(() => setGreeting(getGreeting()));
