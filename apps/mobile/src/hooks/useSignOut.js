@@ -1,4 +1,5 @@
 import { withTimeout } from 'es-toolkit';
+import { selectClosingDraftCount } from '../store/chapters';
 import { selectIdentityDraftCount } from '../store/identity';
 import { selectLocalDraftCount } from '../store/journalDrafts';
 import { formatCount } from '../utils/formatNumbers';
@@ -11,7 +12,10 @@ const FINAL_SYNC_TIMEOUT_MS = 8000;
 
 function buildConfirmation(state) {
   const unsyncedCount =
-    state.pendingCount + selectLocalDraftCount(state) + selectIdentityDraftCount(state);
+    state.pendingCount +
+    selectLocalDraftCount(state) +
+    selectIdentityDraftCount(state) +
+    selectClosingDraftCount(state);
   if (unsyncedCount === 0) {
     return {
       title: 'Sign out?',
@@ -39,7 +43,8 @@ export function useSignOut() {
     if (account.store.getState().pendingCount > 0) {
       await Promise.allSettled([withTimeout(account.synchronize, FINAL_SYNC_TIMEOUT_MS)]);
     }
-    if (await dialogs.confirm(buildConfirmation(account.store.getState()))) await signOut();
+    const isConfirmed = await dialogs.confirm(buildConfirmation(account.store.getState()));
+    if (isConfirmed) await signOut(account);
   });
   return { signOut: submit, isSigningOut: isSubmitting };
 }

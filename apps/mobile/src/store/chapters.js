@@ -1,11 +1,23 @@
 import { mergeEntryBodies } from '@daystone/domain/journal';
+import { isBlank } from '@daystone/domain/text';
 import { closeChapter, updateChapterIntention } from '../api/chapters';
 import { getTimeZone } from '../utils/timeZone';
 import { openDraft, saveDraft } from './journalDrafts';
-import { selectChapters } from './selectors';
+import { selectActiveChapter, selectChapters } from './selectors';
 
 export function selectChapter(state, chapterId) {
   return selectChapters(state).find(({ id }) => id === chapterId);
+}
+
+export function getClosingDraftName(chapterId) {
+  return `closingDraft/${chapterId}`;
+}
+
+/** Returns 1 while the close flow of the active chapter holds text, and otherwise 0. */
+export function selectClosingDraftCount(state) {
+  const chapter = selectActiveChapter(state);
+  const draft = chapter && state.localValues[getClosingDraftName(chapter.id)];
+  return draft && !isBlank(draft.reflection + draft.nextIntention) ? 1 : 0;
 }
 
 export async function saveIntention(account, chapterId, intention) {

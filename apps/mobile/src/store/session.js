@@ -72,12 +72,11 @@ export function createSessionStore(services) {
         set({ account, isExpired: false, deletion: null });
       },
 
-      /** Clears the user's data from the phone, pending mutations included. */
-      async signOut() {
-        const { account } = get();
-        await Promise.all([endSession(account), clearAccountData(services, account)]);
+      /** Clears `account` from the phone, pending mutations included, even if its session expired. */
+      async signOut(account) {
         // Without a connection, the discarded token is left to expire.
         Promise.allSettled([revokeSession(account.api)]);
+        await Promise.all([endSession(account), clearAccountData(services, account)]);
       },
 
       /** Deletes the account on the server and then on the phone. A failed request changes nothing. */
