@@ -7,6 +7,7 @@ import { appleAuth } from './src/services/appleAuth';
 import { createBilling } from './src/services/billing';
 import { parseBuildSettings } from './src/services/buildSettings';
 import { snackbar } from './src/services/snackbar';
+import { reloadOnTimeZoneChange } from './src/services/timeZoneReload';
 
 const services = {
   ...deviceServices,
@@ -27,4 +28,5 @@ function Root() {
   );
 }
 
+reloadOnTimeZoneChange();
 registerRootComponent(Root);

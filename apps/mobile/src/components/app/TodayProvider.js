@@ -9,7 +9,7 @@ function readToday() {
   return getLocalDate(Date.now());
 }
 
-/** Re-reads the date on resume and on each full minute, which also covers a time zone change. */
+/** Re-reads the date on resume and on each full minute, which also covers a clock change. */
 export function TodayProvider({ children }) {
   const [today, setToday] = useState(readToday);
 
