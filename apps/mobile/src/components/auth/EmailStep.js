@@ -1,4 +1,5 @@
 import { isEmailAddress, normalizeEmail } from '@daystone/domain/text';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSubmit } from '../../hooks/useSubmit';
 import { Button } from '../common/Button';
@@ -16,6 +17,7 @@ function getAddressError(email, currentEmail) {
 
 /** Asks for an address, awaits `sendCode(email)` and then calls `onSent(email)`. */
 export function EmailStep({ overline, title, explanation, currentEmail, sendCode, onSent }) {
+  const navigation = useNavigation();
   const [text, setText] = useState('');
   const [submittedEmail, setSubmittedEmail] = useState(null);
   const email = normalizeEmail(text);
@@ -25,7 +27,7 @@ export function EmailStep({ overline, title, explanation, currentEmail, sendCode
     setSubmittedEmail(email);
     if (addressError) return;
     await sendCode(email).catch(ignoreRecentlySentError);
-    onSent(email);
+    if (navigation.isFocused()) onSent(email);
   });
 
   return (
