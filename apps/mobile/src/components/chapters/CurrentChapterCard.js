@@ -11,9 +11,9 @@ import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { ChapterDayRow } from './ChapterDayRow';
 import { ChapterGrid } from './ChapterGrid';
 import { ChapterStats } from './ChapterStats';
-import { formatChapterDay } from './formatChapterDay';
 
 const MAX_HEADING_LENGTH = 80;
 
@@ -74,14 +74,7 @@ export function CurrentChapterCard({ chapter }) {
 
   return (
     <Card variant="hero">
-      <Row justify="space-between" isWrapping>
-        <Text variant="overline" color="accent">
-          Chapter {chapter.number}
-        </Text>
-        <Text variant="smallStrong" color="onHero">
-          {formatChapterDay(chapter, today)}
-        </Text>
-      </Row>
+      <ChapterDayRow chapter={chapter} />
       <Row gap="xs" align="flex-start">
         <Text
           role="heading"

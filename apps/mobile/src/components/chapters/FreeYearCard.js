@@ -1,9 +1,9 @@
-import { countFullChapters } from '@daystone/domain/chapters';
 import { getLocalDate } from '@daystone/domain/dates';
 import { FREE_YEAR_CHAPTER_COUNT } from '@daystone/domain/premium';
 import { useAccountState } from '../../hooks/useAccount';
+import { useFreeYearProgress } from '../../hooks/useFreeYearProgress';
 import { useToday } from '../../hooks/useToday';
-import { selectChapters, selectUser } from '../../store/selectors';
+import { selectUser } from '../../store/selectors';
 import { formatDate } from '../../utils/formatDates';
 import { formatCount } from '../../utils/formatNumbers';
 import { Card } from '../common/Card';
@@ -23,7 +23,7 @@ function describeFreeYear({ user, fullChapterCount, today }) {
 export function FreeYearCard() {
   const today = useToday();
   const user = useAccountState(selectUser);
-  const fullChapterCount = countFullChapters(useAccountState(selectChapters));
+  const fullChapterCount = useFreeYearProgress().chapterCount;
   const progressText = user.freeYearGranted
     ? 'Earned'
     : `${fullChapterCount} of ${FREE_YEAR_CHAPTER_COUNT}`;

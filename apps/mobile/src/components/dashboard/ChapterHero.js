@@ -4,10 +4,10 @@ import { useAccountState } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useToday';
 import { selectActiveChapter } from '../../store/selectors';
 import { spacing } from '../../styles/layout';
+import { ChapterDayRow } from '../chapters/ChapterDayRow';
 import { ChapterGrid } from '../chapters/ChapterGrid';
 import { formatChapterDay } from '../chapters/formatChapterDay';
 import { Card } from '../common/Card';
-import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { LevelProgress } from './LevelProgress';
@@ -24,14 +24,7 @@ export function ChapterHero() {
         onPress={() => navigation.navigate('Chapters')}
         style={styles.chapter}
       >
-        <Row justify="space-between" isWrapping>
-          <Text variant="overline" color="accent">
-            Chapter {chapter.number}
-          </Text>
-          <Text variant="smallStrong" color="onHero">
-            {dayText}
-          </Text>
-        </Row>
+        <ChapterDayRow chapter={chapter} />
         <Text variant="heading" color="onHero" numberOfLines={3}>
           {chapter.intention}
         </Text>

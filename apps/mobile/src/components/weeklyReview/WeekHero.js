@@ -11,7 +11,7 @@ import { StatRow } from '../common/StatRow';
 import { Text } from '../common/Text';
 import { formatPointChange } from './formatPointChange';
 
-export function WeekHero({ weekStart }) {
+export function WeekHero({ weekStart, heading }) {
   const history = useHabitHistory();
   const entries = useAccountState((state) => selectRecords(state, 'journalEntry'));
   const sessions = useAccountState((state) => selectRecords(state, 'deepWorkSession'));
@@ -29,6 +29,7 @@ export function WeekHero({ weekStart }) {
 
   return (
     <Card variant="hero">
+      {heading}
       <Column gap="xs">
         <Text variant="title" color="onHero">
           {completionRate === null

@@ -11,8 +11,8 @@ import { NextMilestone } from '../../components/milestones/NextMilestone';
 import { HabitExtremes } from '../../components/weeklyReview/HabitExtremes';
 import { HabitWeekGrid } from '../../components/weeklyReview/HabitWeekGrid';
 import { RolesServed } from '../../components/weeklyReview/RolesServed';
+import { WeekHeading } from '../../components/weeklyReview/WeekHeading';
 import { WeekHero } from '../../components/weeklyReview/WeekHero';
-import { WeekStepper } from '../../components/weeklyReview/WeekStepper';
 import { useAccountState } from '../../hooks/useAccount';
 import { useHabitHistory } from '../../hooks/useHabitHistory';
 import { selectChapters } from '../../store/selectors';
@@ -23,16 +23,18 @@ export function WeeklyReviewScreen({ navigation }) {
   const currentWeekStart = getWeekStart(history.today);
   const [weekStart, setWeekStart] = useState(currentWeekStart);
   const habitWeeks = listHabitWeeks({ ...history, weekStart });
+  const weekHeading = (
+    <WeekHeading
+      weekStart={weekStart}
+      firstWeekStart={getWeekStart(firstChapter.startDate)}
+      lastWeekStart={currentWeekStart}
+      onChange={setWeekStart}
+    />
+  );
 
   return (
     <Screen header={<ScreenHeader title="Weekly review" />}>
-      <WeekStepper
-        weekStart={weekStart}
-        firstWeekStart={getWeekStart(firstChapter.startDate)}
-        lastWeekStart={currentWeekStart}
-        onChange={setWeekStart}
-      />
-      <WeekHero weekStart={weekStart} />
+      <WeekHero weekStart={weekStart} heading={weekHeading} />
       {habitWeeks.length === 0 ? (
         <EmptyState
           icon="calendar-outline"
