@@ -132,7 +132,7 @@ test('the outbox is empty before the closing is sent', async () => {
   await pressControl('checkbox', 'Read, today');
   await navigateTo('CloseChapter');
   await enterAnswers();
-  routes['POST /sync'] = createSyncRoute([]);
+  routes['POST /sync'] = createSyncRoute();
   routes[CLOSE_ROUTE] = jest.fn(() => listPendingChanges(services));
 
   await submitClosing();
@@ -154,6 +154,17 @@ test('the draft survives a failure and a relaunch', async () => {
 
   expect(screen.getByRole('radio', { name: '4 stars' })).toBeChecked();
   expect(screen.getByLabelText('Reflection')).toHaveDisplayValue('Mornings matter.');
+});
+
+test('signing out warns of an unfinished draft', async () => {
+  const { services } = await renderCloseFlow();
+  await enterAnswers();
+  await advanceTime(500);
+  await navigateTo('Profile');
+
+  await pressButton('Sign out');
+
+  expect(services.dialogs.confirm.mock.lastCall[0].title).toBe('1 change not synced yet');
 });
 
 test('a closing whose response was lost is celebrated after the next sync', async () => {

@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { useHabitChecks } from '../../src/hooks/useHabitChecks';
 import { buildHabitRecord, TODAY } from '../support/records';
 import { advanceTime, renderApp } from '../support/renderApp';
+import { createSyncRoute } from '../support/syncRoute';
 
 // Each render of a habit's row calls this hook with the habit's id.
 jest.mock('../../src/hooks/useHabitChecks', () => {
@@ -9,22 +10,11 @@ jest.mock('../../src/hooks/useHabitChecks', () => {
   return { ...actual, useHabitChecks: jest.fn(actual.useHabitChecks) };
 });
 
-function acknowledgeMutations({ body: { cursor, mutations } }) {
-  return {
-    cursor: cursor + 1,
-    hasMore: false,
-    results: mutations.map(({ id }) => ({ id, status: 'applied' })),
-    records: mutations.flatMap(({ updatedAt, changes }) =>
-      changes.map((change) => ({ ...change, updatedAt })),
-    ),
-  };
-}
-
 test('a check and its acknowledgement re-render no other habit’s row', async () => {
   const records = ['Read', 'Train', 'Plan'].map((name) =>
     buildHabitRecord({ id: name, name, startDate: TODAY }),
   );
-  await renderApp({ records, routes: { 'POST /sync': acknowledgeMutations } });
+  await renderApp({ records, routes: { 'POST /sync': createSyncRoute() } });
   useHabitChecks.mockClear();
 
   await userEvent.press(screen.getByRole('checkbox', { name: 'Train' }));

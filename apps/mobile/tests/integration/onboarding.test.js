@@ -5,13 +5,13 @@ import { respondWithError } from '../support/httpAdapter';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { buildUserRecord, USER_ID } from '../support/records';
 import { getCurrentRoute, launchApp, pressButton, renderApp } from '../support/renderApp';
-import { respondWithRecords } from '../support/syncResponse';
+import { createSyncRoute, listSyncedChanges } from '../support/syncRoute';
 
 /** Launches as a user without a chapter. The mocked onboarding route always fails. */
 async function renderOnboarding(screenName) {
   const storages = { storage: createMemoryStorage(), secureStorage: createMemoryStorage() };
   await saveCredentials(storages, { userId: USER_ID, token: 'token-1' });
-  const syncRoute = jest.fn(respondWithRecords([buildUserRecord({ displayName: null })]));
+  const syncRoute = createSyncRoute([buildUserRecord({ displayName: null })]);
   const onboardingRoute = jest.fn(respondWithError(500, 'INTERNAL_ERROR'));
   const services = await renderApp({
     isSignedIn: false,
@@ -35,12 +35,6 @@ async function finishFromHomeArea() {
   fillField('Intention', 'Get fit');
   await pressButton('Continue');
   await pressButton('Start Chapter 1');
-}
-
-function listSyncedChanges(syncRoute) {
-  return syncRoute.mock.calls
-    .flatMap(([{ body }]) => body.mutations)
-    .flatMap(({ changes }) => changes);
 }
 
 test('sends the answers of every step', async () => {

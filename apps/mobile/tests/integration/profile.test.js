@@ -9,7 +9,7 @@ import {
   pressButton,
   renderApp,
 } from '../support/renderApp';
-import { respondWithRecords } from '../support/syncResponse';
+import { createSyncRoute } from '../support/syncRoute';
 
 async function renderWithPendingCheck(screenName, routes) {
   const services = await renderApp({ records: [buildHabitRecord()], routes });
@@ -157,10 +157,20 @@ describe('signing out', () => {
     expect(dialogs.confirm.mock.lastCall[0].title).toBe('1 change not synced yet');
   });
 
+  test('clears the user’s data when the final sync finds the session expired', async () => {
+    const routes = {};
+    const services = await renderWithPendingCheck('Profile', routes);
+    routes['POST /sync'] = respondWithError(401, 'SESSION_INVALID');
+
+    await pressButton('Sign out');
+
+    expect(listUserKeys(services)).toEqual([]);
+  });
+
   test('syncs pending changes before it asks', async () => {
     const syncRoute = jest.fn(respondWithError(500, 'INTERNAL_ERROR'));
     const { dialogs } = await renderWithPendingCheck('Profile', { 'POST /sync': syncRoute });
-    syncRoute.mockImplementation(respondWithRecords([]));
+    syncRoute.mockImplementation(createSyncRoute());
 
     await pressButton('Sign out');
 

@@ -1,6 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { saveCredentials } from '../../src/store/credentials';
 import { respondWithError } from '../support/httpAdapter';
+import { listPendingEdits, renderEditor, typeText } from '../support/journalEditor';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { buildChapterRecord, buildHabitRecord, buildUserRecord, USER_ID } from '../support/records';
 import {
@@ -11,21 +13,7 @@ import {
   pressButton,
   renderApp,
 } from '../support/renderApp';
-
-function buildSyncHandler(records = []) {
-  return jest.fn(({ body }) => ({
-    cursor: 2,
-    hasMore: false,
-    results: body.mutations.map(({ id }) => ({ id, status: 'applied' })),
-    records,
-  }));
-}
-
-function listSentTypes(syncHandler) {
-  return syncHandler.mock.calls
-    .flatMap(([{ body }]) => body.mutations)
-    .map(({ changes }) => changes[0].type);
-}
+import { createSyncRoute, listSyncedChanges } from '../support/syncRoute';
 
 /** Checks a habit while the server answers each sync with `status`. */
 async function queueCheck(status) {
@@ -43,6 +31,13 @@ async function relaunchAs(services, userId) {
   await launchApp(services);
 }
 
+async function autosaveEntry(autosaveCount) {
+  for (const index of range(autosaveCount)) {
+    typeText(`Version ${index + 1}`);
+    await advanceTime(3000);
+  }
+}
+
 test('an expired session returns to Welcome', async () => {
   await queueCheck(401);
 
@@ -51,42 +46,72 @@ test('an expired session returns to Welcome', async () => {
 
 test('edits queued before a session expired are sent when the same user returns', async () => {
   const { services, routes } = await queueCheck(401);
-  routes['POST /sync'] = buildSyncHandler();
+  routes['POST /sync'] = createSyncRoute();
 
   await relaunchAs(services, USER_ID);
 
-  expect(listSentTypes(routes['POST /sync'])).toEqual(['habitCheck']);
+  expect(listSyncedChanges(routes['POST /sync'])).toMatchObject([{ type: 'habitCheck' }]);
 });
 
 test('another user neither sees nor uploads the edits of an expired session', async () => {
   const { services, routes } = await queueCheck(401);
-  routes['POST /sync'] = buildSyncHandler([
-    buildUserRecord({ id: 'user-2' }),
-    buildChapterRecord(),
-  ]);
+  routes['POST /sync'] = createSyncRoute([buildUserRecord({ id: 'user-2' }), buildChapterRecord()]);
 
   await relaunchAs(services, 'user-2');
 
   expect(screen.getByRole('button', { name: 'Add your first habit' })).toBeOnTheScreen();
-  expect(listSentTypes(routes['POST /sync'])).toEqual([]);
+  expect(listSyncedChanges(routes['POST /sync'])).toEqual([]);
 });
 
 test.each([408, 429, 503])('an edit is sent again after status %i', async (status) => {
   const { routes } = await queueCheck(status);
-  routes['POST /sync'] = buildSyncHandler();
+  routes['POST /sync'] = createSyncRoute();
 
   await advanceTime(5000);
 
-  expect(listSentTypes(routes['POST /sync'])).toEqual(['habitCheck']);
+  expect(listSyncedChanges(routes['POST /sync'])).toMatchObject([{ type: 'habitCheck' }]);
 });
 
 test('returning to the foreground drains the outbox without waiting for the backoff', async () => {
   const { services, routes } = await queueCheck(503);
-  routes['POST /sync'] = buildSyncHandler();
+  routes['POST /sync'] = createSyncRoute();
 
   await changeAppState('active');
 
   expect(listPendingChanges(services)).toEqual([]);
+});
+
+test('offline autosaves of one entry are queued as one change', async () => {
+  const services = await renderEditor({ isOnline: false });
+
+  await autosaveEntry(5);
+
+  expect(listPendingEdits(services)).toMatchObject([{ body: 'Version 5' }]);
+});
+
+test('an autosave does not shorten the backoff of a failing sync', async () => {
+  const syncRoute = jest.fn(respondWithError(503, 'UNAVAILABLE'));
+  await renderEditor({ routes: { 'POST /sync': syncRoute } });
+  syncRoute.mockClear();
+
+  typeText('Ran');
+  await changeAppState('background');
+
+  expect(syncRoute).not.toHaveBeenCalled();
+});
+
+test('a closed chapter whose successor has not arrived does not restart onboarding', async () => {
+  await renderApp({ records: [buildChapterRecord({ closedDate: '2027-03-09' })] });
+
+  expect(screen.getByText(/^Can’t reach Daystone/)).toBeOnTheScreen();
+});
+
+test('a queued mutation whose key is listed without a value does not stop the launch', async () => {
+  const storage = createMemoryStorage([[`user/${USER_ID}/outbox/1`, null]]);
+
+  await renderApp({ services: { storage } });
+
+  expect(screen.getByText('Day 10/90')).toBeOnTheScreen();
 });
 
 test('a token that survived a reinstall is not used', async () => {

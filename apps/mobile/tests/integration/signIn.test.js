@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { respondWithError } from '../support/httpAdapter';
 import { buildChapterRecord, buildUserRecord } from '../support/records';
 import { advanceTime, getCurrentRoute, pressButton, renderApp } from '../support/renderApp';
-import { respondWithRecords } from '../support/syncResponse';
+import { createSyncRoute } from '../support/syncRoute';
 
 const SESSION = { token: 'token-1', user: buildUserRecord().data };
 const NEW_USER_RECORD = buildUserRecord({ displayName: null });
@@ -13,7 +13,7 @@ const SUCCESSFUL_ROUTES = {
   'POST /auth/apple': () => SESSION,
   'POST /auth/email/code': () => {},
   'POST /auth/email/verify': () => SESSION,
-  'POST /sync': respondWithRecords([buildUserRecord(), buildChapterRecord()]),
+  'POST /sync': createSyncRoute([buildUserRecord(), buildChapterRecord()]),
 };
 
 function renderWelcome(routes, services) {
@@ -95,7 +95,7 @@ describe('Apple sign-in', () => {
       'POST /auth/apple': jest
         .fn(() => ({ ...SESSION, user: NEW_USER_RECORD.data }))
         .mockImplementationOnce(respondWithError(503, 'APPLE_UNAVAILABLE')),
-      'POST /sync': respondWithRecords([NEW_USER_RECORD]),
+      'POST /sync': createSyncRoute([NEW_USER_RECORD]),
     });
     appleAuth.signIn
       .mockResolvedValueOnce({ ...APPLE_CREDENTIAL, givenName: 'Alex' })

@@ -1,9 +1,24 @@
-/** Returns a sync route that applies each mutation and sends what was pushed to `records`. */
-export function createSyncRoute(records) {
-  return jest.fn(({ body }) => ({
-    cursor: 1,
+/**
+ * Returns a mock handler for 'POST /sync' that applies and echoes every mutation. Each response also
+ * holds `records`, including those that are pushed to the array later.
+ */
+export function createSyncRoute(records = []) {
+  return jest.fn(({ body: { cursor, mutations } }) => ({
+    cursor: cursor + 1,
     hasMore: false,
-    results: body.mutations.map(({ id }) => ({ id, status: 'applied' })),
-    records: records.splice(0),
+    results: mutations.map(({ id }) => ({ id, status: 'applied' })),
+    records: [
+      ...records,
+      ...mutations.flatMap(({ changes, updatedAt }) =>
+        changes.map((change) => ({ ...change, updatedAt })),
+      ),
+    ],
   }));
+}
+
+/** Lists the changes that `syncRoute` received, oldest first. */
+export function listSyncedChanges(syncRoute) {
+  return syncRoute.mock.calls
+    .flatMap(([{ body }]) => body.mutations)
+    .flatMap(({ changes }) => changes);
 }
