@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
-import { radii, sizes } from '../styles/layout';
+import { radii, sizes, spacing } from '../styles/layout';
 import { createThemedStyles } from '../styles/theme';
 
 export function TabBar({ tabs, state, navigation, insets }) {
@@ -51,6 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
     right: 0,
     bottom: 0,
     flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.surface,

@@ -14,9 +14,12 @@ export function LevelProgress() {
   return (
     <Column gap="sm">
       <Row justify="space-between" isWrapping>
-        <Row>
+        <Row gap="xs">
           <Text variant="smallStrong" color="onHero">
             Level {level}
+          </Text>
+          <Text variant="small" color="onHeroMuted" aria-hidden>
+            ·
           </Text>
           <Text variant="small" color="onHeroMuted" isTabular>
             {formatNumber(xpTotal)} XP

@@ -16,7 +16,7 @@ const NO_DISMISSALS = {};
 const CLOSE_CHAPTER = {
   icon: 'flag-outline',
   title: 'You’ve reached ninety days',
-  message: 'Look back, and decide what comes next.',
+  message: 'Look back, then turn the page.',
   actionLabel: 'Close this chapter',
   openScreen: (navigation) => navigation.navigate('CloseChapter'),
 };

@@ -1,3 +1,4 @@
+import { normalizeLine } from '@daystone/domain/text';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useAccountState } from '../../../hooks/useAccount';
@@ -19,7 +20,7 @@ export function DayJournal({ date }) {
       <ListCard>
         {isWritten && (
           <Text variant="prose" numberOfLines={5} style={styles.excerpt}>
-            {entry.body.trim()}
+            {normalizeLine(entry.body)}
           </Text>
         )}
         <ListRow
