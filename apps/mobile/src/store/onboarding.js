@@ -35,11 +35,12 @@ export async function finishOnboarding(account, today) {
   const state = account.store.getState();
   const { displayName, homeArea, intention, starterHabits } = selectOnboardingDraft(state);
 
-  // Habits are queued first: if the response below is lost, any later sync ends onboarding.
+  // Habits are synced first: if the response below is lost, any later sync ends onboarding.
   const changes = listStarterHabitChanges(state, starterHabits, today);
   if (changes.length > 0 && !(await account.commitMutation(changes))) {
     throw new StorageError(`Failed to store ${changes.length} starter habit changes`);
   }
+  await account.synchronize();
 
   const profile = { displayName, intention, timeZone: getTimeZone(), ...homeArea };
   await completeOnboarding(account.api, profile);
