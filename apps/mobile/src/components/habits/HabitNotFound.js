@@ -11,7 +11,7 @@ export function HabitNotFound({ isModal = false }) {
       <EmptyState
         icon="leaf-outline"
         title="This habit is gone"
-        message="It was deleted, perhaps on another phone. Your other habits are as you left them."
+        message="It was deleted, perhaps on another phone. The rest are still here."
         action={{
           label: 'See my habits',
           onPress: () => navigation.popTo('Tabs', { screen: 'Habits' }),

@@ -56,7 +56,7 @@ export const PRIVACY_POLICY = {
       icon: 'phone-portrait-outline',
       title: 'Your phone and our logs',
       paragraphs: [
-        'Reminders, drafts and the app lock stay on your phone. We never receive your fingerprint, face or passcode.',
+        'Drafts, the journal reminder and the app lock stay on your phone. We never receive your fingerprint, face or passcode.',
         'Your IP address is used briefly to limit abuse. Daystone’s logs hold none of your writing, addresses or locations. Library covers and links load from other websites, which see your IP address.',
       ],
     },

@@ -8,7 +8,7 @@ export function SignInEmailScreen({ navigation }) {
     <DarkTheme>
       <EmailStep
         overline="Join or sign in"
-        title="What’s your e-mail?"
+        title="Enter your e-mail"
         explanation="We’ll send you a short code. There’s no password to remember."
         sendCode={sendCode}
         onSent={(email) => navigation.navigate('SignInCode', { email })}

@@ -10,7 +10,7 @@ export function HabitLimitReached() {
     <Screen header={<ScreenHeader title="New habit" isModal />}>
       <EmptyState
         title={`${MAX_ACTIVE_HABITS} habits is the limit`}
-        message="Open one you’ve outgrown and archive it to make room. It keeps its ticks and XP."
+        message="Archive one you’ve outgrown to make room. It keeps its ticks and XP."
         action={{
           label: 'See my habits',
           onPress: () => navigation.popTo('Tabs', { screen: 'Habits' }),
