@@ -1,5 +1,5 @@
 import { MAX_MAP_ITEMS, MAX_SYNC_MUTATIONS } from '@daystone/domain/limits';
-import { pick } from 'es-toolkit';
+import { mapValues, pick } from 'es-toolkit';
 import {
   booleanSchema,
   buildArraySchema,
@@ -27,13 +27,16 @@ export const unvalidatedMutationSchema = {
 };
 
 /**
- * Returns the `dataSchema` and `dataFields` of a record type whose incoming `data` may also have a
- * `userId`. The session decides the owner, so that value is ignored and never returned.
+ * Returns the `dataSchema` and `dataFields` of a record type whose incoming `data` may also have
+ * `userId` and `ignoredProperties`. They are neither stored nor returned: the session sets the owner.
  */
-export function allowUserId(schema) {
-  const userId = { ...uuidSchema, description: 'Ignored and never returned' };
+export function allowIgnoredFields(schema, ignoredProperties = {}) {
+  const properties = mapValues({ userId: uuidSchema, ...ignoredProperties }, (property) => ({
+    ...property,
+    description: 'Ignored and never returned',
+  }));
   return {
-    dataSchema: { ...schema, properties: { ...schema.properties, userId } },
+    dataSchema: { ...schema, properties: { ...schema.properties, ...properties } },
     dataFields: Object.keys(schema.properties),
   };
 }

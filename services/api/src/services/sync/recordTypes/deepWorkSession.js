@@ -9,7 +9,7 @@ import {
   dateTimeSchema,
   uuidSchema,
 } from '../../../schemas/common.js';
-import { allowUserId } from '../../../schemas/sync.js';
+import { allowIgnoredFields } from '../../../schemas/sync.js';
 import { assertFocusAreaExists } from '../assertions.js';
 
 const dataSchema = buildObjectSchema(
@@ -53,7 +53,7 @@ export default {
   type: 'deepWorkSession',
   table: 'deep_work_sessions',
   keyFields: ['id'],
-  ...allowUserId(dataSchema),
+  ...allowIgnoredFields(dataSchema),
   save: saveSession,
   remove: (trx, change) => updateSyncedRow(trx, { ...change, fields: { deleted: true } }),
 };

@@ -8,7 +8,7 @@ import {
   buildTextSchema,
   uuidSchema,
 } from '../../../schemas/common.js';
-import { allowUserId } from '../../../schemas/sync.js';
+import { allowIgnoredFields } from '../../../schemas/sync.js';
 import { assertActiveLimit } from '../assertions.js';
 
 const REFERRING_TABLES = ['habits', 'deep_work_sessions'];
@@ -45,7 +45,7 @@ export default {
   type: 'focusArea',
   table: 'focus_areas',
   keyFields: ['id'],
-  ...allowUserId(dataSchema),
+  ...allowIgnoredFields(dataSchema),
   save: saveFocusArea,
   remove: removeFocusArea,
 };

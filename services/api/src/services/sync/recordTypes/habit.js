@@ -5,7 +5,7 @@ import { DEFAULT_HABIT_XP } from '@daystone/domain/xp';
 import { countSyncedRows, updateSyncedRow, upsertSyncedRow } from '../../../db/syncedRows.js';
 import { BadRequestError, ConflictError } from '../../../errors.js';
 import { habitSchema } from '../../../schemas/habit.js';
-import { allowUserId } from '../../../schemas/sync.js';
+import { allowIgnoredFields } from '../../../schemas/sync.js';
 import { assertActiveLimit, assertFocusAreaExists } from '../assertions.js';
 
 function assertAscendingDates(scheduleHistory) {
@@ -56,7 +56,7 @@ export default {
   type: 'habit',
   table: 'habits',
   keyFields: ['id'],
-  ...allowUserId(habitSchema),
+  ...allowIgnoredFields(habitSchema),
   save: saveHabit,
   remove: removeHabit,
 };

@@ -6,6 +6,7 @@ import { decreaseScores, increaseScores } from '../../../db/leaderboardScores.js
 import { updateSyncedRow, upsertSyncedRow } from '../../../db/syncedRows.js';
 import { BadRequestError, ConflictError, NotFoundError } from '../../../errors.js';
 import { buildObjectSchema, countSchema, dateSchema, uuidSchema } from '../../../schemas/common.js';
+import { allowIgnoredFields } from '../../../schemas/sync.js';
 import { setUserFields } from '../../users.js';
 
 const dataSchema = buildObjectSchema(
@@ -69,7 +70,7 @@ export default {
   type: 'habitCheck',
   table: 'habit_checks',
   keyFields: ['habitId', 'date'],
-  dataSchema,
+  ...allowIgnoredFields(dataSchema, { id: uuidSchema }),
   save: saveCheck,
   remove: removeCheck,
 };

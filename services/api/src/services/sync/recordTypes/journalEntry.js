@@ -2,7 +2,9 @@ import { getPromptIndex } from '@daystone/domain/chapters';
 import { buildPromptIdQuery, findChapterByDate } from '../../../db/journal.js';
 import { upsertSyncedRow } from '../../../db/syncedRows.js';
 import { BadRequestError } from '../../../errors.js';
+import { dateTimeSchema, uuidSchema } from '../../../schemas/common.js';
 import { journalEntrySchema } from '../../../schemas/journal.js';
+import { allowIgnoredFields } from '../../../schemas/sync.js';
 import { updateConflicts } from '../../journalConflicts.js';
 
 async function getEntryChapter(trx, { user, key: { date }, storedRow, localDate }) {
@@ -35,7 +37,7 @@ export default {
   type: 'journalEntry',
   table: 'journal_entries',
   keyFields: ['date'],
-  dataSchema: journalEntrySchema,
+  ...allowIgnoredFields(journalEntrySchema, { id: uuidSchema, updatedAt: dateTimeSchema }),
   // The app recognises a queued edit by its draftId, so a confirmed record must not have one.
   dataFields: ['date', 'mode', 'body', 'chapterId', 'promptId'],
   pageCost: 10,

@@ -3,7 +3,7 @@ import { normalizeLine } from '@daystone/domain/text';
 import { updateSyncedRow, upsertSyncedRow } from '../../../db/syncedRows.js';
 import { BadRequestError } from '../../../errors.js';
 import { mapCategorySchema } from '../../../schemas/partnerMap.js';
-import { allowUserId } from '../../../schemas/sync.js';
+import { allowIgnoredFields } from '../../../schemas/sync.js';
 import { assertMapItemLimit, reparentChildren, resolveParentId } from '../../partnerMap.js';
 
 async function saveCategory(trx, change) {
@@ -43,7 +43,7 @@ export default {
   type: 'mapCategory',
   table: 'map_categories',
   keyFields: ['id'],
-  ...allowUserId(mapCategorySchema),
+  ...allowIgnoredFields(mapCategorySchema),
   save: saveCategory,
   remove: removeCategory,
 };

@@ -1,7 +1,7 @@
 import { normalizeLine } from '@daystone/domain/text';
 import { updateSyncedRow, upsertSyncedRow } from '../../../db/syncedRows.js';
 import { mapCircleSchema } from '../../../schemas/partnerMap.js';
-import { allowUserId } from '../../../schemas/sync.js';
+import { allowIgnoredFields } from '../../../schemas/sync.js';
 import { assertMapItemLimit, resolveCategoryId } from '../../partnerMap.js';
 
 async function saveCircle(trx, change) {
@@ -23,7 +23,7 @@ export default {
   type: 'mapCircle',
   table: 'map_circles',
   keyFields: ['id'],
-  ...allowUserId(mapCircleSchema),
+  ...allowIgnoredFields(mapCircleSchema),
   save: saveCircle,
   remove: removeCircle,
 };
