@@ -1,4 +1,5 @@
-import { mapPageItems, removePageItems } from '../utils/pagedData';
+import { compact } from 'es-toolkit';
+import { mapPageItems, prependPageItem, removePageItems } from '../utils/pagedData';
 
 export const POSTS_KEY = ['posts'];
 const FEEDS_KEY = [...POSTS_KEY, 'feed'];
@@ -26,24 +27,24 @@ function refetchUnsettledQueries(queryClient) {
 /** Puts a new post at the top of the main feed and of its Pocket's feed. */
 export function addCachedPost(queryClient, post) {
   for (const feedKey of [getFeedKey(), getFeedKey(post.pocket?.id)]) {
-    queryClient.setQueryData(feedKey, (data) =>
-      mapPageItems(
-        removePageItems(data, ({ id }) => id === post.id),
-        (posts, pageIndex) => (pageIndex === 0 ? [post, ...posts] : posts),
-      ),
-    );
+    queryClient.setQueryData(feedKey, (data) => prependPageItem(data, post));
   }
   refetchUnsettledQueries(queryClient);
+}
+
+/** Applies `updatePost` to a post's copy in each feed. A result of null removes the copy. */
+export function updateFeedPost(queryClient, postId, updatePost) {
+  queryClient.setQueriesData({ queryKey: FEEDS_KEY }, (data) =>
+    mapPageItems(data, (posts) =>
+      compact(posts.map((post) => (post.id === postId ? updatePost(post) : post))),
+    ),
+  );
 }
 
 /** Applies `updatePost` to each cached copy of a post. */
 export function updateCachedPost(queryClient, postId, updatePost) {
   queryClient.setQueryData(getPostKey(postId), (post) => post && updatePost(post));
-  queryClient.setQueriesData({ queryKey: FEEDS_KEY }, (data) =>
-    mapPageItems(data, (posts) =>
-      posts.map((post) => (post.id === postId ? updatePost(post) : post)),
-    ),
-  );
+  updateFeedPost(queryClient, postId, updatePost);
   refetchUnsettledQueries(queryClient);
 }
 

@@ -32,6 +32,7 @@ export function useMemberBlocking() {
       snackbar.show({ text: `${member.displayName} is ${isBlocked ? 'blocked' : 'unblocked'}.` });
       if (isBlocked) removeCachedPosts(queryClient, ({ author }) => author?.id === member.id);
       queryClient.invalidateQueries({ queryKey: POSTS_KEY });
+      queryClient.invalidateQueries({ queryKey: ['meetups'] });
       return queryClient.invalidateQueries({ queryKey: MEMBERS_KEY });
     },
   });

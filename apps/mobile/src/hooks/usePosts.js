@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { deletePost, getPost, listPosts, setPostLike } from '../api/posts';
-import { getFeedKey, getPostKey, removeCachedPosts, updateCachedPost } from './postCache';
+import {
+  getFeedKey,
+  getPostKey,
+  removeCachedPosts,
+  updateCachedPost,
+  updateFeedPost,
+} from './postCache';
 import { useAccount } from './useAccount';
 import { useCommunityMutation } from './useCommunityMutation';
 import { usePagedQuery } from './usePagedQuery';
@@ -18,16 +25,27 @@ export function useFeed(pocketId) {
   return usePagedQuery({
     queryKey: getFeedKey(pocketId),
     fetchPage: (cursor) => listPosts(api, { pocketId, cursor }),
+    // A cache update marks every feed as fresh, even one that joining or leaving has invalidated.
+    refetchOnMount: 'always',
   });
 }
 
+/** Reads one post, and passes its current counts, or its deletion, on to the feeds. */
 export function usePost(postId) {
   const { api } = useAccount();
-  return useQuery({
+  const queryClient = useQueryClient();
+  const query = useQuery({
     queryKey: getPostKey(postId),
     queryFn: () => getPost(api, postId),
     staleTime: 0,
   });
+  const post = query.error?.status === 404 ? null : query.data;
+
+  useEffect(() => {
+    if (post !== undefined) updateFeedPost(queryClient, postId, () => post);
+  }, [queryClient, postId, post]);
+
+  return query;
 }
 
 /** Returns a function that opens a post's screen, which shows the feed's copy while it loads. */

@@ -1,20 +1,16 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { pressAndSettle } from '../support/community';
 import { respondWithError } from '../support/httpAdapter';
 import { buildLibraryItem } from '../support/library';
 import { getLastRequest } from '../support/listRoutes';
 import { buildMeetup, buildPocket } from '../support/meetups';
 import { buildUserRecord } from '../support/records';
-import { advanceTime, getCurrentRoute, pressButton, renderApp } from '../support/renderApp';
+import { advanceTime, getCurrentRoute, renderApp } from '../support/renderApp';
 
 async function renderAsStaff(options) {
   const services = await renderApp({ records: [buildUserRecord({ role: 'staff' })], ...options });
   await advanceTime(100);
   return services;
-}
-
-async function pressAndSettle(name) {
-  await pressButton(name);
-  await advanceTime(100);
 }
 
 function replaceText(label, text) {

@@ -146,6 +146,22 @@ test('opening a post that was deleted meanwhile says so', async () => {
   expect(screen.getByText('This post isn’t available')).toBeOnTheScreen();
 });
 
+test('a post that turns out to be deleted leaves the feed', async () => {
+  await renderPost({ 'GET /posts/post-1': respondWithError(404, 'POST_NOT_FOUND') });
+
+  await pressAndSettle('Go back');
+
+  expect(screen.getByText('No posts yet')).toBeOnTheScreen();
+});
+
+test('the feed takes the current counts of an opened post', async () => {
+  await renderPost({ 'GET /posts/post-1': () => buildPost({ likeCount: 5 }) });
+
+  await pressAndSettle('Back');
+
+  expect(screen.getByRole('button', { name: 'Like, 5 likes' })).toBeOnTheScreen();
+});
+
 test('staff lift a suspension', async () => {
   const member = { ...OTHER_AUTHOR, suspendedAt: '2027-03-01T08:00:00.000Z' };
   const listSuspensions = jest.fn(() => buildPage([])).mockReturnValueOnce(buildPage([member]));

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { pressAndSettle } from '../support/community';
 import { respondWithError } from '../support/httpAdapter';
 import { getLastRequest, mockListRoute } from '../support/listRoutes';
 import { buildMeetup, buildPocket } from '../support/meetups';
@@ -154,6 +155,25 @@ describe('one meetup', () => {
     await pressButton('See who’s going');
 
     expect(await screen.findByRole('button', { name: 'Luis B.' })).toBeOnTheScreen();
+  });
+
+  test('stops listing an attendee once he is blocked', async () => {
+    const chapter = { number: 1, startDate: '2027-03-01' };
+    const member = { id: 'user-3', displayName: 'Luis B.', level: 2, chapter, isBlocked: false };
+    const listAttendees = mockListRoute([member]);
+    const routes = {
+      'GET /meetups/meetup-1/attendees': listAttendees,
+      'GET /members/user-3': () => member,
+      'PUT /blocks/user-3': jest.fn(),
+    };
+    await renderMeetup({}, routes);
+    await pressAndSettle('See who’s going');
+    await pressAndSettle('Luis B.');
+    listAttendees.mockReturnValue({ items: [], nextCursor: null });
+
+    await pressAndSettle('Block Luis B.');
+
+    expect(await screen.findByText('No names to show')).toBeOnTheScreen();
   });
 });
 

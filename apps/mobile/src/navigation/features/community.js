@@ -1,4 +1,4 @@
-import { LeaderboardRefresher } from '../../components/community/LeaderboardRefresher';
+import { CommunityRefresher } from '../../components/community/CommunityRefresher';
 import { BlockedMembersScreen } from '../../screens/community/BlockedMembersScreen';
 import { CommunityScreen } from '../../screens/community/CommunityScreen';
 import { ComposePostScreen } from '../../screens/community/ComposePostScreen';
@@ -15,5 +15,5 @@ export const communityFeature = {
     { name: 'BlockedMembers', component: BlockedMembersScreen },
     { name: 'ReviewQueue', component: ReviewQueueScreen },
   ],
-  rootComponents: [LeaderboardRefresher],
+  rootComponents: [CommunityRefresher],
 };
