@@ -80,6 +80,16 @@ test('an unreadable photo shows an error', async () => {
   expect(screen.getByText('That photo couldn’t be read. Choose another one.')).toBeOnTheScreen();
 });
 
+test('an unreadable photo does not hide why the post then fails', async () => {
+  const { photoPicker } = await renderComposer();
+  photoPicker.pickPhoto.mockRejectedValue(new Error('Decoding failed'));
+  await pressAndSettle('Add photo');
+
+  await pressAndSettle('Post');
+
+  expect(screen.getByText(/^Can’t reach Daystone/)).toBeOnTheScreen();
+});
+
 test('a failed upload keeps the text and the photo', async () => {
   await addPhoto(await renderComposer());
 

@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from '@daystone/domain/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { COMMUNITY_MESSAGES } from '../../api/communityErrors';
 import { useAccountState } from '../../hooks/useAccount';
 import { useAutosave } from '../../hooks/useAutosave';
@@ -41,6 +41,12 @@ export function PostComposer({ pocketId, pocketName = 'your Pocket', onShowGuide
     autosave.scheduleSave(text);
   }
 
+  function choosePhoto() {
+    // On a small phone the keyboard would cover the chosen photo.
+    Keyboard.dismiss();
+    pickPhoto();
+  }
+
   function publishPost() {
     if (!validation.validateText()) return;
     autosave.flush();
@@ -49,7 +55,7 @@ export function PostComposer({ pocketId, pocketName = 'your Pocket', onShowGuide
 
   const footer = (
     <>
-      <FieldError message={hasFailed ? COMMUNITY_MESSAGES.IMAGE_INVALID : errorMessage} />
+      <FieldError message={errorMessage} />
       <Row>
         <Button
           label="Photo"
@@ -58,7 +64,7 @@ export function PostComposer({ pocketId, pocketName = 'your Pocket', onShowGuide
           variant="secondary"
           isLoading={isPicking}
           isDisabled={isPublishing}
-          onPress={pickPhoto}
+          onPress={choosePhoto}
         />
         <Button
           label={errorMessage ? 'Retry' : 'Post'}
@@ -101,6 +107,7 @@ export function PostComposer({ pocketId, pocketName = 'your Pocket', onShowGuide
           onChangeText={changeBody}
         />
       </Column>
+      {hasFailed && <FieldError message={COMMUNITY_MESSAGES.IMAGE_INVALID} />}
       {draft?.photo && (
         <DraftPhoto
           photo={draft.photo}
