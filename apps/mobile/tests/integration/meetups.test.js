@@ -56,13 +56,13 @@ describe('the list', () => {
     });
   });
 
-  test('filters by the selected Pocket', async () => {
+  test('filters by the selected Pocket at any distance', async () => {
     const listMeetups = await renderList();
 
     await pressButton('Pocket: All Pockets');
     await selectOption('radio', /^Leeds Pocket/);
 
-    expect(getLastRequest(listMeetups).params.pocketId).toBe('pocket-1');
+    expect(getLastRequest(listMeetups).params).toEqual({ pocketId: 'pocket-1', cursor: null });
   });
 
   test('sends no coordinates when opened for one Pocket', async () => {

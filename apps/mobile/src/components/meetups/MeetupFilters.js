@@ -16,7 +16,12 @@ const RADIUS_OPTIONS = [10, 25, NEARBY_RADIUS_KM, 100, null].map((value) => ({
   title: formatRadius(value),
 }));
 
-/** A null `pocketId` or `radiusKm` does not filter. `onChange` receives the changed one. */
+/** A joined Pocket can be far away, where a distance limit would hide all its meetups. */
+export function getDefaultRadiusKm(pocketId) {
+  return pocketId ? null : NEARBY_RADIUS_KM;
+}
+
+/** A null `pocketId` or `radiusKm` does not filter. `onChange` receives the changed ones. */
 export function MeetupFilters({ origin, pocketId, radiusKm, onChange }) {
   const isOnline = useIsOnline();
   const [visibleSheet, setVisibleSheet] = useState(null);
@@ -28,6 +33,10 @@ export function MeetupFilters({ origin, pocketId, radiusKm, onChange }) {
   function selectRadius(selectedRadiusKm) {
     closeSheet();
     onChange({ radiusKm: selectedRadiusKm });
+  }
+
+  function selectPocket(selectedId) {
+    onChange({ pocketId: selectedId, radiusKm: getDefaultRadiusKm(selectedId) });
   }
 
   return (
@@ -58,7 +67,7 @@ export function MeetupFilters({ origin, pocketId, radiusKm, onChange }) {
         pocketId={pocketId}
         hasAllOption
         isVisible={visibleSheet === 'pocket'}
-        onSelect={(selectedId) => onChange({ pocketId: selectedId })}
+        onSelect={selectPocket}
         onClose={closeSheet}
       />
     </ChipGroup>

@@ -1,4 +1,3 @@
-import { NEARBY_RADIUS_KM } from '@daystone/domain/pockets';
 import { useState } from 'react';
 import { EmptyState } from '../../components/common/EmptyState';
 import { CachedDataBanner } from '../../components/common/CachedDataBanner';
@@ -6,7 +5,7 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Column } from '../../components/common/Stack';
-import { MeetupFilters } from '../../components/meetups/MeetupFilters';
+import { getDefaultRadiusKm, MeetupFilters } from '../../components/meetups/MeetupFilters';
 import { MeetupList } from '../../components/meetups/MeetupList';
 import { HomeCityPrompt } from '../../components/pockets/HomeCityPrompt';
 import { OriginRow } from '../../components/pockets/OriginRow';
@@ -19,7 +18,7 @@ const SECTIONS = [
 const NO_FILTERS = { pocketId: null, radiusKm: null };
 
 function getInitialFilters({ pocketId = null, isAnyDistance = false } = {}) {
-  return { pocketId, radiusKm: pocketId || isAnyDistance ? null : NEARBY_RADIUS_KM };
+  return { pocketId, radiusKm: isAnyDistance ? null : getDefaultRadiusKm(pocketId) };
 }
 
 function UpcomingMeetups({ origin, filters, onChangeFilters, onBrowsePockets }) {
