@@ -7,6 +7,9 @@ import { Button } from '../common/Button';
 import { Row } from '../common/Stack';
 import { TextButton } from '../common/TextButton';
 
+const REMOVAL_WARNING = 'It’s deleted for everyone and can’t be restored.';
+const SUSPENSION_HINT = 'If you want to suspend its author, do that first.';
+
 export function ReviewCaseActions({ reviewCase }) {
   const { id: caseId, contentType, author, isHidden, isAuthorSuspended } = reviewCase;
   const { dialogs } = useServices();
@@ -14,12 +17,13 @@ export function ReviewCaseActions({ reviewCase }) {
   const resolution = useResolveReviewCase();
   const suspension = useSetMemberSuspended();
   const isDisabled = !isOnline || resolution.isPending || suspension.isPending;
+  const canSuspend = author !== null && !isAuthorSuspended;
   const pendingDecision = resolution.isPending ? resolution.variables.decision : null;
 
   async function removeContent() {
     const isConfirmed = await dialogs.confirm({
       title: `Remove this ${contentType}?`,
-      message: 'It’s deleted for everyone and can’t be restored.',
+      message: canSuspend ? `${REMOVAL_WARNING} ${SUSPENSION_HINT}` : REMOVAL_WARNING,
       confirmLabel: 'Remove',
       isDestructive: true,
     });
@@ -61,7 +65,7 @@ export function ReviewCaseActions({ reviewCase }) {
           style={styles.button}
         />
       </Row>
-      {author && !isAuthorSuspended && (
+      {canSuspend && (
         <TextButton
           label="Suspend the author"
           color="error"

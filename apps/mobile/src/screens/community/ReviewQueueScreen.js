@@ -9,6 +9,7 @@ import { ContentActionsProvider } from '../../components/community/ContentAction
 import { PostSkeleton } from '../../components/community/PostSkeleton';
 import { ReviewCaseCard } from '../../components/moderation/ReviewCaseCard';
 import { SuspensionList } from '../../components/moderation/SuspensionList';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useReviewCases } from '../../hooks/useModeration';
 
 const SECTIONS = [
@@ -17,6 +18,7 @@ const SECTIONS = [
 ];
 
 function ReviewCaseList() {
+  const isOnline = useIsOnline();
   const reviewCases = useReviewCases();
   const { isFetching, refetch } = reviewCases.query;
   return (
@@ -34,6 +36,7 @@ function ReviewCaseList() {
               label: 'Check again',
               variant: 'secondary',
               isLoading: isFetching,
+              isDisabled: !isOnline,
               onPress: refetch,
             }}
           />
