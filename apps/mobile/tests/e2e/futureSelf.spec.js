@@ -1,22 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { addDays, getDateInTimeZone } from '@daystone/domain/dates';
 import { createEmptyMember, expect, test } from './support/fixtures';
 import { getMessageField, openChat, sendMessage } from './support/futureSelf';
-
-function writeEntry(member, data) {
-  const changes = [{ type: 'journalEntry', deleted: false, data: { mode: 'free', ...data } }];
-  const mutation = {
-    id: randomUUID(),
-    updatedAt: new Date().toISOString(),
-    timeZone: 'UTC',
-    changes,
-  };
-  return member.request('POST', '/sync', {
-    cursor: 0,
-    deviceId: 'other-phone',
-    mutations: [mutation],
-  });
-}
+import { pushChanges } from './support/serverRecords';
 
 test('acceptance 4: a free member gets the upgrade screen and cannot send a message', async ({
   phone,
@@ -36,7 +21,8 @@ test("acceptance 5: yesterday's dated entry reaches the model, and its reply the
 }) => {
   const member = await createEmptyMember({ isPremium: true, chapterDay: 5 });
   const date = addDays(getDateInTimeZone(new Date(), 'UTC'), -1);
-  await writeEntry(member, { date, body: 'Taught Sam to ride his bike.' });
+  const data = { date, mode: 'free', body: 'Taught Sam to ride his bike.' };
+  await pushChanges(member, [{ type: 'journalEntry', deleted: false, data }]);
   await openChat(phone, member);
 
   await sendMessage(phone, 'What did I write yesterday?');
