@@ -84,7 +84,7 @@ describe('the list', () => {
 
     expect(screen.getByRole('heading', { name: 'No Pockets nearby yet' })).toBeOnTheScreen();
     expect(
-      screen.getByRole('button', { name: 'Leeds Pocket, 272 km away, 24 members' }),
+      screen.getByRole('button', { name: 'Leeds Pocket, 272 km away, 24 members, Joined' }),
     ).toBeOnTheScreen();
   });
 

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenDirections } from '../../hooks/useOpenDirections';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useToday } from '../../hooks/useToday';
@@ -7,6 +8,7 @@ import { createThemedStyles } from '../../styles/theme';
 import { formatDate } from '../../utils/formatDates';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { Row } from '../common/Stack';
@@ -34,10 +36,19 @@ function CancellationNotice() {
   );
 }
 
+function DirectionsButton({ meetup }) {
+  const openDirections = useOpenDirections();
+  const buttonProps = { label: 'Directions', onPress: () => openDirections(meetup) };
+  return useIsLargeText() ? (
+    <IconButton icon="navigate" color="accentText" {...buttonProps} />
+  ) : (
+    <TextButton isCompact {...buttonProps} />
+  );
+}
+
 export function MeetupDetails({ meetup }) {
   const today = useToday();
   const { origin } = useOrigin();
-  const openDirections = useOpenDirections();
   const isCancelled = meetup.status === 'cancelled';
   const isThisYear = meetup.localDate.startsWith(today.slice(0, 4));
 
@@ -58,11 +69,7 @@ export function MeetupDetails({ meetup }) {
           icon="location-outline"
           title={meetup.venueName}
           subtitle={compact([meetup.venueAddress, formatVenueDistance(meetup, origin)]).join('\n')}
-          trailing={
-            !isCancelled && (
-              <TextButton label="Directions" isCompact onPress={() => openDirections(meetup)} />
-            )
-          }
+          trailing={!isCancelled && <DirectionsButton meetup={meetup} />}
         />
       </ListCard>
       <AttendanceCard meetup={meetup} />

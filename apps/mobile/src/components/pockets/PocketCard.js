@@ -1,6 +1,9 @@
+import { compact } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, roundCorners, spacing } from '../../styles/layout';
 import { formatCount } from '../../utils/formatNumbers';
+import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -8,8 +11,9 @@ import { Touchable } from '../common/Touchable';
 import { Landscape } from '../meetups/Landscape';
 import { joinDetails } from '../meetups/meetupDisplay';
 
-/** `trailing` ends the pressable area. `action` is a separate control beside it. */
-export function PocketCard({ pocket, locationText, trailing, action, onPress }) {
+/** A badge with `statusText`, or `trailing`, ends the pressable area. `action` is beside it. */
+export function PocketCard({ pocket, locationText, statusText, trailing, action, onPress }) {
+  const isLargeText = useIsLargeText();
   const { id, name, memberCount, upcomingMeetupCount } = pocket;
   const activityText = joinDetails(
     formatCount(memberCount, 'member'),
@@ -19,11 +23,11 @@ export function PocketCard({ pocket, locationText, trailing, action, onPress }) 
   return (
     <Card style={styles.card}>
       <Touchable
-        label={`${name}, ${locationText}, ${activityText}`}
+        label={compact([name, locationText, activityText, statusText]).join(', ')}
         onPress={onPress}
         style={styles.summary}
       >
-        <Landscape seed={id} style={styles.artwork} />
+        {!isLargeText && <Landscape seed={id} style={styles.artwork} />}
         <Column isFlexible>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="small" color="textMuted">
@@ -33,6 +37,7 @@ export function PocketCard({ pocket, locationText, trailing, action, onPress }) 
             {activityText}
           </Text>
         </Column>
+        {Boolean(statusText) && <Badge label={statusText} isMuted />}
         {trailing}
       </Touchable>
       {action}

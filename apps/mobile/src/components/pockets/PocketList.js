@@ -2,7 +2,6 @@ import { isPocketNearby } from '@daystone/domain/pockets';
 import { useNavigation } from '@react-navigation/native';
 import { useOrigin } from '../../hooks/useOrigin';
 import { usePockets } from '../../hooks/usePockets';
-import { Badge } from '../common/Badge';
 import { PagedList } from '../common/PagedList';
 import { SkeletonList } from '../common/Skeleton';
 import { formatDistance } from '../meetups/meetupDisplay';
@@ -30,7 +29,7 @@ function NearbyPocketCard({ pocket }) {
     <PocketCard
       pocket={pocket}
       locationText={distanceKm === null ? city : formatDistance(distanceKm)}
-      trailing={isMember && <Badge label="Joined" isMuted />}
+      statusText={isMember ? 'Joined' : null}
       action={!isMember && joinButton}
       onPress={() => navigation.navigate('Pocket', { pocketId: id })}
     />

@@ -18,13 +18,15 @@ export function AdminLibraryScreen({ navigation }) {
   const pagedQuery = useAdminLibraryItems(search);
 
   function renderItem({ item }) {
+    const accessText = item.premium ? 'Premium' : 'Free';
     return (
       <ListCard style={styles.card}>
         <ListRow
           leading={<LibraryCover item={item} fixedWidth={THUMBNAIL_WIDTH} />}
+          label={`${item.title}, ${formatAuthors(item)}, ${accessText}`}
           title={item.title}
           subtitle={formatAuthors(item)}
-          trailing={<Badge label={item.premium ? 'Premium' : 'Free'} isMuted={!item.premium} />}
+          trailing={<Badge label={accessText} isMuted={!item.premium} />}
           onPress={() => navigation.navigate('LibraryItemEditor', { item })}
         />
       </ListCard>
