@@ -173,3 +173,15 @@ test('staff close a reported reply', async () => {
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
 });
+
+test('a member whose Premium has ended can clear the history from the privacy settings', async () => {
+  const clearExchanges = jest.fn();
+  await renderApp({
+    screen: 'PrivacySettings',
+    routes: { 'DELETE /future-self/exchanges': clearExchanges },
+  });
+
+  await pressButton('Clear Future Self history');
+
+  expect(clearExchanges).toHaveBeenCalledTimes(1);
+});

@@ -1,32 +1,17 @@
 import { HELPLINE_URL } from '@daystone/domain/futureSelf';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useClearConversation, useIsReplying } from '../../hooks/useFutureSelf';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useClearHistoryAction } from '../../hooks/useClearHistoryAction';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
-import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../styles/layout';
 import { ActionSheet } from '../common/ActionSheet';
 import { IconButton } from '../common/IconButton';
 
 /** `consent` is a useFutureSelfConsent result. */
 export function ChatMenu({ consent }) {
-  const { dialogs } = useServices();
   const openWebPage = useOpenWebPage();
-  const isOnline = useIsOnline();
-  const isReplying = useIsReplying();
-  const clearConversation = useClearConversation();
+  const clearHistoryAction = useClearHistoryAction();
   const [isVisible, setIsVisible] = useState(false);
-
-  async function confirmClear() {
-    const isConfirmed = await dialogs.confirm({
-      title: 'Clear this conversation?',
-      message: 'Every message and reply will be deleted for good. Your journal stays as it is.',
-      confirmLabel: 'Clear',
-      isDestructive: true,
-    });
-    if (isConfirmed) clearConversation();
-  }
 
   const actions = [
     {
@@ -41,14 +26,7 @@ export function ChatMenu({ consent }) {
       icon: 'lock-closed-outline',
       onPress: consent.withdrawConsent,
     },
-    {
-      title: 'Clear history',
-      icon: 'trash-outline',
-      isDestructive: true,
-      // A reply in progress is stored when it ends, so it would outlive the cleared history.
-      isDisabled: !isOnline || isReplying,
-      onPress: confirmClear,
-    },
+    { title: 'Clear history', ...clearHistoryAction },
   ];
 
   return (

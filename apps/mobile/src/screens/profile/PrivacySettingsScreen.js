@@ -5,8 +5,11 @@ import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { SettingsHero } from '../../components/profile/SettingsHero';
+import { useClearHistoryAction } from '../../hooks/useClearHistoryAction';
 
 export function PrivacySettingsScreen() {
+  const clearHistoryAction = useClearHistoryAction();
+
   return (
     <Screen header={<ScreenHeader title="Privacy and app lock" />}>
       <SettingsHero
@@ -27,6 +30,9 @@ export function PrivacySettingsScreen() {
           title="Other members"
           subtitle="Name, level, chapter number, leaderboard XP, posts, comments and meet-ups you’re going to"
         />
+      </ListCard>
+      <ListCard>
+        <ListRow title="Clear Future Self history" trailing={null} {...clearHistoryAction} />
       </ListCard>
     </Screen>
   );
