@@ -11,7 +11,7 @@ import { createClient } from './support/clients.js';
 import { listRecordData } from './support/mutations.js';
 import { createTestApp } from './support/testApp.js';
 
-const RELEASE_MIGRATION_COUNT = 16;
+const RELEASE_MIGRATION_COUNT = 20;
 
 /** Returns the database to the schema and rows of release 1.0.0. */
 async function restoreRelease(databaseUrl) {
