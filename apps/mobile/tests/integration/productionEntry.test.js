@@ -10,6 +10,8 @@ jest.mock('expo', () => ({
 // Native modules that jest-expo does not mock.
 jest.mock('../../modules/store-billing', () => ({ StoreBilling: { addListener: jest.fn() } }));
 jest.mock('react-native-snackbar', () => ({ Snackbar: { show: jest.fn() } }));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
