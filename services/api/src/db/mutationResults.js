@@ -3,7 +3,17 @@ export async function listMutationResults(db, { userId, ids }) {
   return db('mutationResults').where({ userId }).whereIn('id', ids).select('id', 'status', 'code');
 }
 
-export async function insertMutationResults(db, { userId, results }) {
-  if (results.length === 0) return;
-  await db('mutationResults').insert(results.map((result) => ({ ...result, userId })));
+/** Records each unknown id as applied, the usual outcome, and returns those ids. */
+export async function insertNewMutationIds(db, { userId, ids }) {
+  if (ids.length === 0) return [];
+  const rows = await db('mutationResults')
+    .insert(ids.map((id) => ({ userId, id, status: 'applied' })))
+    .onConflict()
+    .ignore()
+    .returning('id');
+  return rows.map(({ id }) => id);
+}
+
+export async function updateMutationResult(db, { userId, id, status, code }) {
+  await db('mutationResults').where({ userId, id }).update({ status, code });
 }

@@ -25,12 +25,10 @@ export function takeSyncVersion(user) {
 /** Inserts or updates the row at `key`. `fields` must hold every column that has no default. */
 export async function upsertSyncedRow(trx, { table, user, key, fields, updatedAt }) {
   const syncVersion = takeSyncVersion(user);
-  const [row] = await trx(table)
+  await trx(table)
     .insert({ deleted: false, ...fields, ...key, userId: user.id, updatedAt, syncVersion })
     .onConflict(['userId', ...Object.keys(key)])
-    .merge()
-    .returning('*');
-  return row;
+    .merge();
 }
 
 /** Updates `fields` of the row at `key` and returns it, or undefined when there is no such row. */

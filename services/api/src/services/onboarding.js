@@ -18,7 +18,8 @@ export function completeOnboarding(db, { userId, profile, now }) {
       ...normalizeHomeArea(profile),
     });
     const startDate = getDateInTimeZone(now, timeZone);
-    const chapter = await startChapter(trx, { user, number: 1, intention, startDate });
+    await startChapter(trx, { user, number: 1, intention, startDate });
+    const chapter = await findChapterByNumber(trx, { userId, number: 1 });
     return { user: serializeUser(user), chapter };
   });
 }

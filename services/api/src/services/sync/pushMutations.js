@@ -1,4 +1,9 @@
-import { insertMutationResults, listMutationResults } from '../../db/mutationResults.js';
+import { difference } from 'es-toolkit';
+import {
+  insertNewMutationIds,
+  listMutationResults,
+  updateMutationResult,
+} from '../../db/mutationResults.js';
 import { ApiError } from '../../errors.js';
 import { applyMutation } from './applyMutation.js';
 
@@ -16,17 +21,17 @@ async function resolveMutation(trx, { user, deviceId, mutation }) {
 /** Returns one result per mutation. A known mutation id gets its stored result and applies nothing. */
 export async function pushMutations(trx, { user, deviceId, mutations }) {
   const ids = mutations.map(({ id }) => id);
-  const storedResults = await listMutationResults(trx, { userId: user.id, ids });
+  const userId = user.id;
+  const knownIds = difference(ids, await insertNewMutationIds(trx, { userId, ids }));
+  const storedResults = await listMutationResults(trx, { userId, ids: knownIds });
   const resultsById = new Map(storedResults.map((result) => [result.id, result]));
 
-  const newResults = [];
   for (const mutation of mutations) {
     if (resultsById.has(mutation.id)) continue;
     const result = await resolveMutation(trx, { user, deviceId, mutation });
     resultsById.set(mutation.id, result);
-    newResults.push(result);
+    if (result.status !== 'applied') await updateMutationResult(trx, { userId, ...result });
   }
-  await insertMutationResults(trx, { userId: user.id, results: newResults });
 
   return ids.map((id) => {
     const { status, code } = resultsById.get(id);
