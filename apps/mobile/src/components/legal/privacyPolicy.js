@@ -10,7 +10,7 @@ export const PRIVACY_POLICY = {
       title: 'Your account',
       paragraphs: [
         'We keep your name, your e-mail address and an account identifier. With Apple sign-in we also keep Apple’s identifier for you, and a token to unlink it when you leave. Your address is used only for signing in, and passes through our e-mail provider.',
-        'Each phone gets a random identifier, and sends its time zone with your changes so that they sync to the right day.',
+        'Each phone gets a random identifier, and sends its time zone with your changes so that they sync to the right day. We keep your time zone with your account.',
       ],
     },
     {
