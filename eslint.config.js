@@ -25,7 +25,7 @@ module.exports = [
     },
   },
   {
-    files: ['apps/mobile/{index.js,src/**,modules/**}', 'packages/domain/src/**'],
+    files: ['apps/mobile/index.js', 'apps/mobile/{src,modules}/**/*.js', 'packages/domain/src/**'],
     rules: {
       'no-console': 'error',
       'no-restricted-imports': ['error', { patterns: ['**/dev/**', '**/tests/**'] }],
