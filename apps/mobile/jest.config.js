@@ -30,7 +30,8 @@ function buildPlatformProject(platform, { watchPlugins, ...preset }) {
 
 module.exports = {
   testTimeout: 60_000,
-  workerIdleMemoryLimit: '1GB',
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '2GB',
   projects: [
     buildPlatformProject('ios', iosPreset),
     buildPlatformProject('android', androidPreset),
