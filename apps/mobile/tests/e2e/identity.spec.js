@@ -19,6 +19,8 @@ async function fetchRoleNames(member) {
 }
 
 async function dragDown(page, handle, distance) {
+  // The list accepts a drag once it has measured its rows and positioned them absolutely.
+  await page.locator('[style*="position: absolute"]', { has: handle }).last().waitFor();
   await handle.hover();
   const { x, y, width, height } = await handle.boundingBox();
   await page.mouse.down();

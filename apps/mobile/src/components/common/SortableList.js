@@ -64,6 +64,8 @@ export function SortableList({ items, getLabel, renderItem, onReorder, header, f
         rowGap={spacing.sm}
         customHandle
         dragActivationDelay={0}
+        // By default, moving five points before the next frame cancels the drag.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         overDrag="vertical"
         itemEntering={null}
