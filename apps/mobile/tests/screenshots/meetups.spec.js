@@ -20,7 +20,7 @@ test('meet-ups', async ({ phone, page }) => {
   await captureScreen(page, 'meetups-empty');
 
   await phone.pressButton('Show all meet-ups');
-  await page.getByRole('button', { name: /^Sunrise hike/ }).click();
+  await page.getByRole('button', { name: /^Sunrise hike,/ }).click();
   await expect(page.getByText(/^and \d+ more/)).toBeVisible();
   await captureScreen(page, 'meetup');
 
