@@ -1,4 +1,3 @@
-import { ISO_WEEKDAY_ORDER } from '@daystone/domain/schedule';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccountState } from '../../hooks/useAccount';
@@ -6,34 +5,16 @@ import { useToday } from '../../hooks/useToday';
 import { selectChapters } from '../../store/selectors';
 import { sizes, spacing } from '../../styles/layout';
 import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
-import { formatDate, formatWeekday } from '../../utils/formatDates';
+import { formatDate } from '../../utils/formatDates';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { WeekdayLabels } from '../common/WeekdayLabels';
 import { MonthPicker } from './MonthPicker';
 import { getMonthIndex, getMonthStart } from './months';
-
-function WeekdayLabels() {
-  return (
-    <Row aria-hidden style={styles.weekdays}>
-      {ISO_WEEKDAY_ORDER.map((weekday) => (
-        <Text
-          key={weekday}
-          variant="caption"
-          color="textMuted"
-          align="center"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={styles.weekday}
-        >
-          {formatWeekday(weekday, 'weekdayNarrow')}
-        </Text>
-      ))}
-    </Row>
-  );
-}
 
 /** The calendar's `customHeader`. `month` is an XDate, and `addMonth(count)` moves from it. */
 export function CalendarHeader({ month, addMonth }) {
@@ -75,7 +56,7 @@ export function CalendarHeader({ month, addMonth }) {
           onPress={() => addMonth(1)}
         />
       </Row>
-      <WeekdayLabels />
+      <WeekdayLabels style={styles.weekdays} labelStyle={styles.weekday} />
       <Sheet
         title="Go to a month"
         isVisible={isPickerVisible}

@@ -6,9 +6,9 @@ import { createThemedStyles } from '../../styles/theme';
 import { formatWeekday } from '../../utils/formatDates';
 import { Icon } from '../common/Icon';
 import { ListCard } from '../common/ListCard';
-import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { WeekdayLabels } from '../common/WeekdayLabels';
 
 const MARK_SIZE = 22;
 
@@ -43,20 +43,12 @@ export function HabitWeekGrid({ habitWeeks }) {
 
   return (
     <ListCard>
-      <Row gap="xs" justify="flex-end" aria-hidden style={styles.weekdays}>
-        {ISO_WEEKDAY_ORDER.map((weekday) => (
-          <Text
-            key={weekday}
-            variant="caption"
-            color="textMuted"
-            align="center"
-            allowFontScaling={false}
-            style={styles.weekday}
-          >
-            {formatWeekday(weekday, 'weekdayNarrow')}
-          </Text>
-        ))}
-      </Row>
+      <WeekdayLabels
+        gap="xs"
+        justify="flex-end"
+        style={styles.weekdays}
+        labelStyle={styles.weekday}
+      />
       {habitWeeks.map(({ habit, statuses }) => (
         <Touchable
           key={habit.id}
